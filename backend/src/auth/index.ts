@@ -1,0 +1,10 @@
+export { administeredCompany, checkAccess } from './access';
+export { limitGuesses } from './attempts';
+export { addKey, listKeys, revokeKey } from './keys';
+export { activeMemberships } from './memberships';
+export { enrolUser, resetPassword } from './operator';
+export { hashPassword, passwordMatches } from './passwords';
+export { authApi } from './routes';
+export { hashSecret, newSecret } from './secrets';
+export { endOtherSessions, startSession } from './sessions';
+export { addMember, setPassword } from './users';

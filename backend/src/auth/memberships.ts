@@ -1,0 +1,18 @@
+import type { Role } from '@sales-dashboard/contract/fields';
+import type { Company } from '@sales-dashboard/contract/routes/companies';
+import type { Queries } from '../db/database';
+
+export type ActiveMembership = Company & { role: Role; displayName: string };
+
+/** In the order that the user joined them. */
+export function activeMemberships(query: Queries, userId: string): Promise<ActiveMembership[]> {
+  return query
+    .selectFrom('memberships')
+    .innerJoin('companies', 'companies.id', 'memberships.company_id')
+    .select(['id', 'name', 'currency', 'timezone', 'scale', 'role', 'display_name as displayName'])
+    .where('user_id', '=', userId)
+    .where('active', '=', 1)
+    .orderBy('joined_at')
+    .orderBy('id')
+    .execute();
+}

@@ -1,0 +1,46 @@
+import type { Command } from 'commander';
+import { withDatabase } from './withDatabase';
+
+export function keyCommands(program: Command): void {
+  const key = program.command('key').description('manage the keys that tills and the back office write with');
+
+  key
+    .command('add')
+    .description('make a key and print it on the last line')
+    .requiredOption('--company <id>', "the company's id")
+    .action(({ company }: { company: string }) =>
+      withDatabase(async ({ query }) => {
+        const [{ addKey }, { findCompany }] = await Promise.all([import('../auth'), import('../companies')]);
+        const added = await addKey(query, (await findCompany(query, company)).id);
+        console.error(`Added ${added.id}. Keep the key below: it cannot be shown again.`);
+        console.log(added.key);
+      }),
+    );
+
+  key
+    .command('list')
+    .description("list a company's keys by id")
+    .requiredOption('--company <id>', "the company's id")
+    .action(({ company }: { company: string }) =>
+      withDatabase(async ({ query }) => {
+        const [{ listKeys }, { findCompany }] = await Promise.all([
+          import('../auth'),
+          import('../companies'),
+        ]);
+        for (const { id, created_at } of await listKeys(query, (await findCompany(query, company)).id)) {
+          console.log(`${id}\tadded ${new Date(created_at).toISOString()}`);
+        }
+      }),
+    );
+
+  key
+    .command('revoke')
+    .description('stop a key from working, at once')
+    .argument('<key>', 'the key, or its id from "key list"')
+    .action((keyOrId: string) =>
+      withDatabase(async ({ query }) => {
+        const { revokeKey } = await import('../auth');
+        console.log(`Revoked ${await revokeKey(query, keyOrId)}.`);
+      }),
+    );
+}

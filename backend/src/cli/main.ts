@@ -1,0 +1,46 @@
+import { Command } from 'commander';
+import { Refusal } from '../refusal';
+import { companyCommands } from './company';
+import { demoCommand } from './demo';
+import { importCommands } from './import';
+import { keyCommands } from './key';
+import { maintenanceCommands } from './maintenance';
+import { serveCommand } from './serve';
+import { userCommands } from './user';
+
+const program = new Command('sales-dashboard')
+  .description('Runs and manages a Sales Dashboard server.')
+  .showHelpAfterError('Add --help to see how this command is used.')
+  .addHelpText(
+    'after',
+    `
+Settings, from the environment:
+  PORT          the port to listen on (3000)
+  HOST          the address to listen on (127.0.0.1)
+  DATA_DIR      the folder of the SQLite database (./data)
+  DATABASE_URL  a PostgreSQL database, used instead of SQLite
+  TRUST_PROXY   the addresses of reverse proxies in front of the server`,
+  );
+
+// Commands import their work when they run, so that each starts quickly.
+for (const addCommands of [
+  serveCommand,
+  demoCommand,
+  companyCommands,
+  userCommands,
+  keyCommands,
+  importCommands,
+  maintenanceCommands,
+]) {
+  addCommands(program);
+}
+
+program.parseAsync().catch((error: unknown) => {
+  process.exitCode = 1;
+  if (error instanceof Refusal && error.problem.fields) {
+    for (const [field, cause] of Object.entries(error.problem.fields))
+      console.error(`error: ${field}: ${cause}`);
+  } else {
+    console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  }
+});

@@ -1,0 +1,52 @@
+import { text } from 'node:stream/consumers';
+import type { Command } from 'commander';
+import { withDatabase } from './withDatabase';
+
+async function passwordFromStdin(): Promise<string> {
+  if (process.stdin.isTTY) console.error('Type the password, then press Enter and Ctrl-D.');
+  return (await text(process.stdin)).replace(/\r?\n$/, '');
+}
+
+interface AddOptions {
+  email: string;
+  name: string;
+  company: string;
+  role: string;
+  passwordStdin?: boolean;
+}
+
+export function userCommands(program: Command): void {
+  const user = program.command('user').description('add users and reset passwords');
+
+  user
+    .command('add')
+    .description('give a user a role in a company; run it again for each further company')
+    .requiredOption('--email <email>', 'the address they sign in with')
+    .requiredOption('--name <name>', 'the name shown in the app')
+    .requiredOption('--company <id>', "the company's id")
+    .requiredOption('--role <role>', 'admin or staff; only administrators can use the app')
+    .option('--password-stdin', 'read the password from standard input; an existing one is kept')
+    .action(async ({ passwordStdin, company, ...details }: AddOptions) => {
+      const password = passwordStdin ? await passwordFromStdin() : undefined;
+      await withDatabase(async (database) => {
+        const { enrolUser } = await import('../auth');
+        const { email, keptPassword } = await enrolUser(database, company, { ...details, password });
+        console.log(`${email} is now ${details.role} in ${company}.`);
+        if (password && keptPassword) console.log('The account already had a password, which was kept.');
+      });
+    });
+
+  user
+    .command('password')
+    .description("set a user's password and sign out their devices")
+    .requiredOption('--email <email>', 'the address they sign in with')
+    .requiredOption('--password-stdin', 'read the password from standard input')
+    .action(async ({ email }: { email: string }) => {
+      const password = await passwordFromStdin();
+      await withDatabase(async (database) => {
+        const { resetPassword } = await import('../auth');
+        await resetPassword(database, { email, password });
+        console.log(`Changed the password of ${email} and ended their sessions.`);
+      });
+    });
+}

@@ -1,0 +1,15 @@
+import type { Database } from '../db/database';
+
+/** Runs a command's work on the database that the environment names. */
+export async function withDatabase(work: (database: Database) => Promise<void>): Promise<void> {
+  const [{ openDatabase }, { readSettings }] = await Promise.all([
+    import('../db/open'),
+    import('../settings'),
+  ]);
+  const database = await openDatabase(readSettings());
+  try {
+    await work(database);
+  } finally {
+    await database.close();
+  }
+}

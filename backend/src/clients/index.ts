@@ -1,0 +1,1 @@
+export { clientsApi } from './routes';

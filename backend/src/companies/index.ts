@@ -1,0 +1,2 @@
+export { addCompany, findCompany } from './companies';
+export { companiesApi } from './routes';

@@ -1,0 +1,25 @@
+import { toDecimal } from '@sales-dashboard/contract/money';
+import { activeMemberships } from '../auth';
+import { route, type Api } from '../http/route';
+import { receivedIn } from '../ledger/figures';
+import { totalsFor } from '../ledger/readTotals';
+
+export function companiesApi(api: Api): void {
+  route(api, 'GET /companies', ({ database, session, query: { from, to } }) =>
+    database.snapshot(async (trx) => {
+      const companies = [];
+      for (const { displayName: _name, ...company } of await activeMemberships(trx, session.userId)) {
+        if (company.role !== 'admin') continue;
+        const sums =
+          from !== undefined &&
+          to !== undefined &&
+          (await totalsFor({ database, trx, company }, { from, to }));
+        companies.push({
+          ...company,
+          ...(sums && { total: toDecimal(receivedIn(sums).total, company.scale) }),
+        });
+      }
+      return { companies };
+    }),
+  );
+}

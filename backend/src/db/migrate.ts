@@ -1,0 +1,39 @@
+import { Migrator, type Kysely } from 'kysely';
+import { conflict } from '../refusal';
+import type { Database } from './database';
+import * as people from './migrations/001-people';
+import * as sales from './migrations/002-sales';
+import * as books from './migrations/003-books';
+import * as documents from './migrations/004-documents';
+import * as search from './migrations/005-search';
+import * as imports from './migrations/006-imports';
+import * as reports from './migrations/007-reports';
+import * as notifications from './migrations/008-notifications';
+
+interface Step {
+  up(db: Kysely<unknown>, engine: Database['engine']): Promise<void>;
+}
+
+/** A released step never changes: add a new one. */
+const STEPS: Record<string, Step> = {
+  '001-people': people,
+  '002-sales': sales,
+  '003-books': books,
+  '004-documents': documents,
+  '005-search': search,
+  '006-imports': imports,
+  '007-reports': reports,
+  '008-notifications': notifications,
+};
+
+export async function migrate({ query, engine }: Database): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(STEPS).map(([name, step]) => [name, { up: (db: Kysely<unknown>) => step.up(db, engine) }]),
+  );
+  const migrator = new Migrator({ db: query, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw conflict('This database was written by a newer release. Upgrade sales-dashboard to open it.');
+  }
+  if (error) throw error;
+}

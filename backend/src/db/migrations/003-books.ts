@@ -1,0 +1,58 @@
+import { sql, type Kysely, type SqlBool } from 'kysely';
+import type { Database } from '../database';
+import { addIndex, recordTable, required, startsAtZero } from './columns';
+
+export async function up(db: Kysely<unknown>, engine: Database['engine']): Promise<void> {
+  await recordTable(db, engine, 'clients')
+    .addColumn('name', 'text', required)
+    .addColumn('tax_id', 'text')
+    .addColumn('email', 'text')
+    .addColumn('phone', 'text')
+    .addColumn('search', 'text', required)
+    .execute();
+  await addIndex(db, 'clients', 'name', ['company_id', 'search', 'seq']);
+
+  await recordTable(db, engine, 'accounts')
+    .addColumn('type', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('opening_balance', 'bigint', startsAtZero)
+    .addColumn('moved', 'bigint', startsAtZero)
+    .execute();
+
+  await recordTable(db, engine, 'movements')
+    .addColumn('account_id', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('amount', 'bigint', required)
+    .addColumn('concept', 'text', required)
+    .addColumn('moved_at', 'bigint', required)
+    .addColumn('user_id', 'text')
+    .addColumn('search', 'text', required)
+    .execute();
+  await addIndex(db, 'movements', 'time', ['company_id', 'moved_at', 'seq']);
+  await addIndex(db, 'movements', 'account', ['company_id', 'account_id', 'moved_at', 'seq']);
+
+  await recordTable(db, engine, 'receivables')
+    .addColumn('client_id', 'text', required)
+    .addColumn('document_id', 'text')
+    .addColumn('amount', 'bigint', required)
+    .addColumn('paid', 'bigint', startsAtZero)
+    .addColumn('charged_at', 'bigint', required)
+    .addColumn('due_date', 'text', required)
+    .execute();
+  await addIndex(db, 'receivables', 'client', ['company_id', 'client_id', 'charged_at']);
+  await db.schema
+    .createIndex('receivables_open')
+    .on('receivables')
+    .columns(['company_id', 'due_date', 'client_id', 'amount', 'paid'])
+    .where(sql<SqlBool>`paid < amount`)
+    .execute();
+
+  await recordTable(db, engine, 'receivable_payments')
+    .addColumn('receivable_id', 'text', required)
+    .addColumn('amount', 'bigint', required)
+    .addColumn('paid_at', 'bigint', required)
+    .addColumn('user_id', 'text')
+    .execute();
+  await addIndex(db, 'receivable_payments', 'receivable', ['company_id', 'receivable_id']);
+  await addIndex(db, 'receivable_payments', 'time', ['company_id', 'paid_at', 'seq']);
+}

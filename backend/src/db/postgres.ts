@@ -1,0 +1,79 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { ChangeListener, Database } from './database';
+import type { Tables } from './tables';
+
+const CHANNEL = 'company_changed';
+const RELISTEN_MS = 500;
+
+// A dropped connection also fails the query that was using it, which is where it is reported.
+function ignoreDrop(): void {}
+
+/** Keeps one connection listening, across restarts of the database. Returns how to stop. */
+async function listen(config: pg.ClientConfig, listener: ChangeListener): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  async function connect(): Promise<void> {
+    client = new pg.Client(config);
+    client.on('error', ignoreDrop);
+    client.on('notification', ({ payload }) => listener(payload ?? null));
+    client.once('end', () => {
+      if (!stopped) retry = setTimeout(() => void connect().catch(() => client.end()), RELISTEN_MS);
+    });
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    // Anything may have changed while nobody was listening.
+    listener(null);
+  }
+
+  await connect();
+  return async () => {
+    stopped = true;
+    clearTimeout(retry);
+    await client.end();
+  };
+}
+
+export function connectPostgres(connectionString: string): Database {
+  // Times and single amounts fit a number. Sums, which may not, are read as text.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // Compiling a plan costs ten times what the Dashboard's queries do.
+  const config = {
+    connectionString,
+    types,
+    options: '-c jit=off',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  };
+
+  const pool = new pg.Pool(config);
+  pool.on('error', ignoreDrop);
+  pool.on('connect', (client) => client.on('error', ignoreDrop));
+  const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const stops: (() => Promise<void>)[] = [];
+
+  return {
+    engine: 'postgres',
+    query,
+    jsonRows: (items) =>
+      sql`(select value, key from jsonb_array_elements(${JSON.stringify(items)}) with ordinality as items(value, key))`,
+    snapshot: (read) =>
+      query.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
+
+    async announce(trx, companyId) {
+      await sql`select pg_notify(${CHANNEL}, ${companyId})`.execute(trx);
+    },
+
+    async watch(listener) {
+      stops.push(await listen(config, listener));
+    },
+
+    async close() {
+      await Promise.all(stops.map((stop) => stop()));
+      await query.destroy();
+    },
+  };
+}

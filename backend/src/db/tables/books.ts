@@ -1,0 +1,45 @@
+import type { Generated } from 'kysely';
+import type { RecordColumns } from './columns';
+
+export interface BooksTables {
+  clients: RecordColumns & {
+    name: string;
+    tax_id: string | null;
+    email: string | null;
+    phone: string | null;
+    /** Folded text that starts with the name, so it also gives the alphabetical order. */
+    search: string;
+  };
+  accounts: RecordColumns & {
+    type: 'bank' | 'cash';
+    name: string;
+    opening_balance: number;
+    /** Income minus expenses, kept with each movement. */
+    moved: Generated<number>;
+  };
+  movements: RecordColumns & {
+    account_id: string;
+    kind: 'income' | 'expense';
+    amount: number;
+    concept: string;
+    moved_at: number;
+    user_id: string | null;
+    /** The concept, folded. */
+    search: string;
+  };
+  receivables: RecordColumns & {
+    client_id: string;
+    document_id: string | null;
+    amount: number;
+    /** The sum of its payments. */
+    paid: Generated<number>;
+    charged_at: number;
+    due_date: string;
+  };
+  receivable_payments: RecordColumns & {
+    receivable_id: string;
+    amount: number;
+    paid_at: number;
+    user_id: string | null;
+  };
+}

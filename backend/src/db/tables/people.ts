@@ -1,0 +1,42 @@
+import type { Role } from '@sales-dashboard/contract/fields';
+import type { Generated } from 'kysely';
+import type { Flag } from './columns';
+
+export interface PeopleTables {
+  companies: {
+    id: string;
+    name: string;
+    currency: string;
+    timezone: string;
+    scale: number;
+    /** Raised by every write to the company's records. */
+    version: Generated<number>;
+    /** What a new document line starts with, in thousandths of a percent. */
+    tax_rate: Generated<number>;
+    /** A sale of at least this much raises a notification. */
+    large_sale: number | null;
+  };
+  company_keys: { hash: string; id: string; company_id: string; created_at: number };
+  users: { id: string; email: string; password_hash: string | null };
+  /** The name is kept here so that one company cannot read or change what another calls someone. */
+  memberships: {
+    user_id: string;
+    company_id: string;
+    display_name: string;
+    role: Role;
+    active: Flag;
+    joined_at: number;
+    last_seen_at: number | null;
+  };
+  sessions: { id: string; user_id: string; expires_at: number };
+  session_tokens: {
+    access_hash: string;
+    refresh_hash: string;
+    session_id: string;
+    generation: number;
+    issued_at: number;
+    /** When a later generation's refresh token was first used. */
+    retired_at: number | null;
+  };
+  attempts: { subject: string; count: number; expires_at: number };
+}

@@ -1,0 +1,62 @@
+import { PassThrough } from 'node:stream';
+import { STREAM_HEARTBEAT_MS, type PushEvent } from '@sales-dashboard/contract/protocol';
+import { administeredCompany } from '../auth';
+import type { Database } from '../db/database';
+import type { Callers } from '../http/route';
+
+const DATA_CHANGED: PushEvent = { kind: 'data_changed', title: '', body: '' };
+
+/** iOS holds back the first bytes of a reply until it has enough to guess their type. */
+const OPENING = `:${' '.repeat(1024)}\n\n`;
+
+/** One phone's view of one company. An event's id is the company's version. */
+export class EventStream {
+  readonly output = new PassThrough();
+  private checking = false;
+  private checkAgain = false;
+
+  /** `version` is the last that the phone has seen; null sends it one event at once. */
+  constructor(
+    private readonly database: Database,
+    readonly caller: Callers['admin'],
+    private version: number | null,
+  ) {
+    const heartbeat = setInterval(() => {
+      this.send(':\n\n');
+      void this.check();
+    }, STREAM_HEARTBEAT_MS);
+    this.output.once('close', () => clearInterval(heartbeat));
+    this.send(OPENING);
+  }
+
+  /** Sends what is new. Calls made meanwhile become one more pass, so the last change is never missed. */
+  async check(): Promise<void> {
+    this.checkAgain = true;
+    if (this.checking) return;
+    this.checking = true;
+    try {
+      while (this.checkAgain && this.output.writable) {
+        this.checkAgain = false;
+        await this.sendNews();
+      }
+    } catch {
+      // Access has ended or the database is away. The app reconnects and learns which.
+      this.output.end();
+    } finally {
+      this.checking = false;
+    }
+  }
+
+  private async sendNews(): Promise<void> {
+    const { session, company } = this.caller;
+    const { version } = await administeredCompany(this.database.query, session, company.id);
+    if (version === this.version) return;
+    this.version = version;
+    this.send(`id: ${version}\ndata: ${JSON.stringify(DATA_CHANGED)}\n\n`);
+  }
+
+  private send(text: string): void {
+    // A phone that has stopped reading is dropped, not buffered for.
+    if (this.output.writable && !this.output.write(text)) this.output.destroy();
+  }
+}

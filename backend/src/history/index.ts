@@ -1,0 +1,1 @@
+export { historyApi } from './routes';

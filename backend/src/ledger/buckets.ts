@@ -1,0 +1,49 @@
+import { DAY, HOUR, MINUTE } from '@sales-dashboard/contract/calendar';
+import { PAYMENT_METHODS, type PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+
+export type SaleBucket = PaymentMethod | `${PaymentMethod}_refund` | 'voided';
+
+/** Each record counts in at most one bucket, and every figure is a sum of buckets. */
+export type Bucket = SaleBucket | 'income' | 'expense' | 'invoice';
+
+export const BUCKETS: readonly Bucket[] = [
+  ...PAYMENT_METHODS,
+  ...PAYMENT_METHODS.map((method) => `${method}_refund` as const),
+  'voided',
+  'income',
+  'expense',
+  'invoice',
+];
+
+export type TotalsColumn = `${Bucket}_${'count' | 'total'}`;
+export const TOTALS_COLUMNS = BUCKETS.flatMap((bucket): TotalsColumn[] => [
+  `${bucket}_count`,
+  `${bucket}_total`,
+]);
+
+/** One value for each of `TOTALS_COLUMNS`, in that order. */
+export type Sums = bigint[];
+
+export function emptySums(): Sums {
+  return new Array<bigint>(TOTALS_COLUMNS.length).fill(0n);
+}
+
+export function countPosition(bucket: Bucket): number {
+  return 2 * BUCKETS.indexOf(bucket);
+}
+
+export function addToBucket(sums: Sums, bucket: Bucket, count: bigint, total: bigint): void {
+  const position = countPosition(bucket);
+  sums[position] = (sums[position] ?? 0n) + count;
+  sums[position + 1] = (sums[position + 1] ?? 0n) + total;
+}
+
+/** The slot lengths of the totals table, finest first. Every zone's midnight falls on a quarter-hour. */
+export const GRAINS = [15 * MINUTE, HOUR, DAY] as const;
+
+/** The tables that totals are kept for, with the columns that give each row's entry. */
+export const SOURCES = [
+  { table: 'sales', bucket: 'bucket', at: 'paid_at', amount: 'total' },
+  { table: 'movements', bucket: 'kind', at: 'moved_at', amount: 'amount' },
+  { table: 'documents', bucket: 'bucket', at: 'issued_at', amount: 'total' },
+] as const;

@@ -1,0 +1,40 @@
+import type { Selectable } from 'kysely';
+import type { Database, Trx } from '../db/database';
+import type { Tables } from '../db/tables';
+import { notFound } from '../refusal';
+import { Postings } from './postings';
+
+export type CompanyRow = Selectable<Tables['companies']>;
+
+export interface CompanyWrite {
+  database: Database;
+  trx: Trx;
+  /** Its `version` is the one that this write commits. */
+  company: CompanyRow;
+  postings: Postings;
+}
+
+/**
+ * The one way to change a company's records. Raising the version locks the company, so its writers
+ * take turns; rows and totals commit together, and open apps are told.
+ */
+export function writeCompany<T>(
+  database: Database,
+  companyId: string,
+  write: (context: CompanyWrite) => Promise<T>,
+): Promise<T> {
+  return database.query.transaction().execute(async (trx) => {
+    const company = await trx
+      .updateTable('companies')
+      .set((column) => ({ version: column('version', '+', 1) }))
+      .where('id', '=', companyId)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound(`Company "${companyId}"`));
+
+    const postings = new Postings();
+    const result = await write({ database, trx, company, postings });
+    await postings.save(database, trx, companyId);
+    await database.announce(trx, companyId);
+    return result;
+  });
+}

@@ -1,0 +1,2 @@
+export { isOverdue, overdueSummary, stillOwed } from './overdue';
+export { receivablesApi } from './routes';

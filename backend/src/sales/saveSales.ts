@@ -1,0 +1,81 @@
+import { QUANTITY_SCALE } from '@sales-dashboard/contract/money';
+import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
+import { foldForSearch } from '@sales-dashboard/contract/searchText';
+import { storedAmount } from '../checks';
+import { inChunks } from '../db/expressions';
+import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import type { SaleBucket } from '../ledger/buckets';
+import type { CompanyWrite } from '../ledger/companyWrite';
+import type { Entry } from '../ledger/postings';
+
+export type StoredSale = Stored<'sales'>;
+
+export function saleEntry(sale: Pick<StoredSale, 'bucket' | 'paid_at' | 'total'>): Entry {
+  return { bucket: sale.bucket, at: sale.paid_at, amount: sale.total };
+}
+
+function bucketOf(sale: IncomingSale, total: number, stored: StoredSale | undefined): SaleBucket {
+  // Voiding is final, so a late re-send cannot bring a sale back.
+  if (sale.voided || stored?.bucket === 'voided') return 'voided';
+  return total < 0 ? `${sale.paymentMethod}_refund` : sale.paymentMethod;
+}
+
+function givenOrKept(given: string | null | undefined, kept: string | null | undefined): string | null {
+  return (given === undefined ? kept : given) || null;
+}
+
+async function replaceLines({ trx, company }: CompanyWrite, sales: readonly IncomingSale[]): Promise<void> {
+  const rowsBySale = new Map(
+    sales.flatMap(({ id, lines }, index) => {
+      const rows = lines?.map((line, position) => ({
+        company_id: company.id,
+        sale_id: id,
+        position,
+        product_id: line.productId,
+        qty: storedAmount(line.qty, QUANTITY_SCALE, `sales.${index}.lines.${position}.qty`),
+        unit_price: storedAmount(line.unitPrice, company.scale, `sales.${index}.lines.${position}.unitPrice`),
+      }));
+      return rows ? [[id, rows] as const] : [];
+    }),
+  );
+  for (const ids of inChunks([...rowsBySale.keys()])) {
+    await trx
+      .deleteFrom('sale_lines')
+      .where('company_id', '=', company.id)
+      .where('sale_id', 'in', ids)
+      .execute();
+  }
+  for (const rows of inChunks([...rowsBySale.values()].flat())) {
+    await trx.insertInto('sale_lines').values(rows).execute();
+  }
+}
+
+/** Adds or updates sales, with their totals. Those that an import adds remember it. */
+export async function saveSales(
+  write: CompanyWrite,
+  sales: readonly IncomingSale[],
+  importId: string | null = null,
+): Promise<Merged<StoredSale>> {
+  const merged = await mergeRecords(write, 'sales', sales, (sale, stored, index) => {
+    const total = storedAmount(sale.total, write.company.scale, `sales.${index}.total`);
+    const number = givenOrKept(sale.number, stored?.number);
+    return {
+      id: sale.id,
+      paid_at: sale.paidAt,
+      total,
+      payment_method: sale.paymentMethod,
+      bucket: bucketOf(sale, total, stored),
+      number,
+      client_id: givenOrKept(sale.clientId, stored?.client_id),
+      user_id: givenOrKept(sale.userId, stored?.user_id),
+      location: givenOrKept(sale.location, stored?.location),
+      search: foldForSearch(number ?? sale.id),
+      import_id: stored ? stored.import_id : importId,
+    };
+  });
+  for (const { before, after } of merged.changes) {
+    write.postings.replace(before && saleEntry(before), saleEntry(after));
+  }
+  await replaceLines(write, sales);
+  return merged;
+}

@@ -1,0 +1,39 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { checked } from './checks';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  /** Addresses of reverse proxies whose X-Forwarded-For is believed. */
+  trustProxy: string | undefined;
+}
+
+const NOT_A_PORT = 'Use a whole number from 0 to 65535';
+
+const environment = z.object({
+  PORT: z.coerce.number(NOT_A_PORT).int(NOT_A_PORT).min(0, NOT_A_PORT).max(65535, NOT_A_PORT).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use a PostgreSQL address, such as postgres://user:password@host/name')
+    .optional(),
+  TRUST_PROXY: z.string().optional(),
+});
+
+export function readSettings(variables: NodeJS.ProcessEnv = process.env): Settings {
+  const given = checked(
+    environment,
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  return {
+    port: given.PORT,
+    host: given.HOST,
+    dataDir: resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    trustProxy: given.TRUST_PROXY,
+  };
+}

@@ -1,0 +1,1 @@
+export { teamApi } from './routes';

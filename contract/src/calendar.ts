@@ -1,0 +1,85 @@
+import moment from 'moment';
+
+/** A calendar date, "2025-03-23". It belongs to no zone. */
+export type CalendarDate = string;
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
+
+/** Half-open: `to` is the first instant outside it. */
+export interface Range {
+  from: Instant;
+  to: Instant;
+}
+
+export interface Zone {
+  name: string;
+  /** Minutes east of UTC. */
+  offsetAt(instant: Instant): number;
+}
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A wall-clock reading is held as the instant at which a clock in UTC would show it. */
+export function wallClockAt(instant: Instant, zone: Zone): number {
+  return instant + Math.round(zone.offsetAt(instant) * MINUTE);
+}
+
+/** The first instant at which the zone's clocks reach this reading, even if they skip or repeat it. */
+export function instantAt(wallClock: number, zone: Zone): Instant {
+  const assumingOffsetAt = (near: number): Instant => wallClock - (wallClockAt(near, zone) - near);
+  const before = assumingOffsetAt(wallClock - DAY);
+  if (wallClockAt(before, zone) === wallClock) return before;
+  const after = assumingOffsetAt(wallClock + DAY);
+  if (wallClockAt(after, zone) === wallClock) return after;
+
+  let [early, late] = [after, before];
+  while (late - early > 1) {
+    const middle = Math.floor((early + late) / 2);
+    if (wallClockAt(middle, zone) >= wallClock) late = middle;
+    else early = middle;
+  }
+  return late;
+}
+
+export function toIso(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+export function dateAt(instant: Instant, zone: Zone): CalendarDate {
+  return toIso(wallClockAt(instant, zone)).slice(0, 10);
+}
+
+/** The wall-clock reading of a date's midnight. */
+export function midnightOf(date: CalendarDate): number {
+  return Date.parse(date);
+}
+
+export function startOfDay(date: CalendarDate, zone: Zone): Instant {
+  return instantAt(midnightOf(date), zone);
+}
+
+function alterDate(date: CalendarDate, alter: (day: moment.Moment) => moment.Moment): CalendarDate {
+  return toIso(alter(moment.utc(midnightOf(date))).valueOf()).slice(0, 10);
+}
+
+/** Where the day does not exist in the month reached, gives that month's last day. */
+export function addToDate(date: CalendarDate, amount: number, unit: CalendarUnit): CalendarDate {
+  return alterDate(date, (day) => day.add(amount, unit));
+}
+
+/** Weeks start on Monday in every locale. */
+export function firstDateOf(unit: CalendarUnit, date: CalendarDate): CalendarDate {
+  return alterDate(date, (day) => day.startOf(unit === 'week' ? 'isoWeek' : unit));
+}
+
+export function daysBetween(first: CalendarDate, last: CalendarDate): number {
+  return (midnightOf(last) - midnightOf(first)) / DAY;
+}
+
+/** The instants of the days from `first` to `last`, both included. */
+export function rangeOfDates(first: CalendarDate, last: CalendarDate, zone: Zone): Range {
+  return { from: startOfDay(first, zone), to: startOfDay(addToDate(last, 1, 'day'), zone) };
+}

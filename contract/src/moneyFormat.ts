@@ -1,0 +1,35 @@
+import { divideRounded, powerOfTen, toDecimal, toMinor, type Denomination, type Minor } from './money';
+
+export const NO_VALUE = '—';
+
+export interface MoneyFormat {
+  /** The decimals that the currency shows: 0 for JPY, 3 for KWD. */
+  digits: number;
+  /** Takes a decimal string from the API, or minor units. */
+  amount(value: string | Minor): string;
+  average(total: string, count: number): string;
+}
+
+export function moneyFormat({ currency, scale }: Denomination, locale: string): MoneyFormat {
+  const style = { style: 'currency', currency } as const;
+  const usual = new Intl.NumberFormat(locale, style).resolvedOptions().maximumFractionDigits ?? scale;
+  const digits = Math.min(usual, scale);
+  const format = new Intl.NumberFormat(locale, {
+    ...style,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+
+  // Dividing and dropping decimals in one step is what rounds only once.
+  function quotient(value: string | Minor, divisor: bigint): string {
+    const minor = typeof value === 'string' ? toMinor(value, scale) : value;
+    const rounded = divideRounded(minor, divisor * powerOfTen(scale - digits));
+    return format.format(toDecimal(rounded, digits) as Intl.StringNumericLiteral);
+  }
+
+  return {
+    digits,
+    amount: (value) => quotient(value, 1n),
+    average: (total, count) => (count === 0 ? NO_VALUE : quotient(total, BigInt(count))),
+  };
+}

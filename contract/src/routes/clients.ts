@@ -1,0 +1,3 @@
+import type { RouteTable } from './define';
+
+export const clientRoutes = {} as const satisfies RouteTable;

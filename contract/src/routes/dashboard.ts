@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { amountOut, batchOf, calendarDate, instantOut, range } from '../fields';
+import { company } from './companies';
+import type { RouteTable } from './define';
+import { salesSummary, tally } from './sales';
+
+export const MAX_DETAILED_RANGES = 20;
+export const MAX_BRIEF_RANGES = 100;
+
+const periodFigures = salesSummary.extend({
+  income: tally,
+  expenses: tally,
+  invoices: tally,
+  lastSaleAt: instantOut.nullable().describe('The latest sale before the end of the range, however old'),
+});
+export type PeriodFigures = z.infer<typeof periodFigures>;
+
+export const dashboardRoutes = {
+  'POST /dashboard': {
+    summary: 'Figures for many ranges, from one snapshot of the database',
+    body: z.object({
+      today: calendarDate.describe("The device's date, which decides what is overdue"),
+      detailed: batchOf(range, MAX_DETAILED_RANGES).describe('Ranges to give every figure for'),
+      brief: batchOf(range, MAX_BRIEF_RANGES).describe('Ranges to give the count and total received for'),
+    }),
+    reply: z.object({
+      company,
+      companyOffset: z.number().describe("Minutes east of UTC in the company's zone, now"),
+      detailed: z.array(periodFigures),
+      brief: z.array(tally),
+      overdue: z.object({ total: amountOut, clientCount: z.int() }),
+    }),
+  },
+  'POST /dashboard/series': {
+    summary: 'The count and total received for each range, for a chart',
+    body: z.object({ ranges: batchOf(range, MAX_BRIEF_RANGES) }),
+    reply: z.object({ series: z.array(tally) }),
+  },
+} as const satisfies RouteTable;

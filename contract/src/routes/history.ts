@@ -1,0 +1,3 @@
+import type { RouteTable } from './define';
+
+export const historyRoutes = {} as const satisfies RouteTable;

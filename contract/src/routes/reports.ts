@@ -1,0 +1,3 @@
+import type { RouteTable } from './define';
+
+export const reportRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,21 @@
+const UNACCENTED: Record<string, string> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
+/** The form in which text is stored for search, and searched for: no case, no accents. */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßøłđıæœς]/g, (letter) => UNACCENTED[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}

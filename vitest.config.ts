@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+const server = { include: ['backend/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'contract', include: ['contract/**/*.test.ts'], testTimeout: 120_000 } },
+      { test: { name: 'sqlite', ...server } },
+      { test: { name: 'postgres', ...server, env: { TEST_ENGINE: 'postgres' } } },
+    ],
+  },
+});
