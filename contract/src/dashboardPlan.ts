@@ -1,0 +1,100 @@
+import { addToDate, dateAt, toIso, type CalendarDate, type Instant, type Range, type Zone } from './calendar';
+import { monthsOfYear, namedPeriod, PERIOD_NAMES, recentDays, type Period, type Span } from './periods';
+import type { Company } from './routes/companies';
+import type { PeriodFigures } from './routes/dashboard';
+import type { RouteInput, RouteReply } from './routes/index';
+import type { Tally } from './routes/sales';
+
+/** Every range that one Dashboard request asks about. */
+export interface DashboardPlan {
+  takenAt: Instant;
+  today: CalendarDate;
+  zone: { name: string; offset: number };
+  periods: Period[];
+  days: Span[];
+  months: Span[];
+  monthsLastYear: Span[];
+}
+
+export interface PeriodReading {
+  period: Period;
+  figures: PeriodFigures;
+  baseline: Tally;
+}
+
+export type SpanReading = Span & Tally;
+
+/** A reply together with the bounds it answers, so that it can never be shown under other dates. */
+export interface DashboardReading extends Pick<DashboardPlan, 'takenAt' | 'today' | 'zone'> {
+  company: Company;
+  companyOffset: number;
+  periods: PeriodReading[];
+  days: SpanReading[];
+  months: SpanReading[];
+  monthsLastYear: SpanReading[];
+  overdue: RouteReply<'POST /dashboard'>['overdue'];
+}
+
+export function isoRange({ from, to }: Range): { from: string; to: string } {
+  return { from: toIso(from), to: toIso(to) };
+}
+
+export function planPeriods(periods: Period[], now: Instant, zone: Zone): DashboardPlan {
+  return {
+    takenAt: now,
+    today: dateAt(now, zone),
+    zone: { name: zone.name, offset: zone.offsetAt(now) },
+    periods,
+    days: [],
+    months: [],
+    monthsLastYear: [],
+  };
+}
+
+/** The five periods, the recent days and two years of months. */
+export function planDashboard(now: Instant, zone: Zone): DashboardPlan {
+  const plan = planPeriods(
+    PERIOD_NAMES.map((name) => namedPeriod(name, now, zone)),
+    now,
+    zone,
+  );
+  return {
+    ...plan,
+    days: recentDays(plan.today, zone),
+    months: monthsOfYear(plan.today, plan.today, zone),
+    monthsLastYear: monthsOfYear(addToDate(plan.today, -1, 'year'), plan.today, zone),
+  };
+}
+
+export function requestFor(plan: DashboardPlan): RouteInput<'POST /dashboard'>['body'] {
+  const brief = [
+    ...plan.periods.map(({ baseline }) => baseline),
+    ...plan.days,
+    ...plan.months,
+    ...plan.monthsLastYear,
+  ];
+  return { today: plan.today, detailed: plan.periods.map(isoRange), brief: brief.map(isoRange) };
+}
+
+export function readingOf(plan: DashboardPlan, reply: RouteReply<'POST /dashboard'>): DashboardReading {
+  const detailed = [...reply.detailed];
+  const brief = [...reply.brief];
+  function next<Answer>(answers: Answer[]): Answer {
+    const answer = answers.shift();
+    if (!answer) throw new RangeError('The server left out some figures');
+    return answer;
+  }
+  const read = (span: Span): SpanReading => ({ ...span, ...next(brief) });
+
+  // In the order that `requestFor` asked.
+  return {
+    ...plan,
+    company: reply.company,
+    companyOffset: reply.companyOffset,
+    overdue: reply.overdue,
+    periods: plan.periods.map((period) => ({ period, figures: next(detailed), baseline: next(brief) })),
+    days: plan.days.map(read),
+    months: plan.months.map(read),
+    monthsLastYear: plan.monthsLastYear.map(read),
+  };
+}

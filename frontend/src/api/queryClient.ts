@@ -1,0 +1,34 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { showFailure } from '@/components/toast';
+import { Unreachable } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Stored on the device. Only for queries with a fixed key, so that the store stays small. */
+      keepOffline?: boolean;
+    };
+  }
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, { queryKey }) {
+      // Being offline is told by the banner, which has its own Retry.
+      if (error instanceof Unreachable) return;
+      showFailure(
+        error,
+        () => void queryClient.refetchQueries({ queryKey: queryKey.slice(0, 1), type: 'active' }),
+      );
+    },
+  }),
+  defaultOptions: {
+    // A request fails at once and says so, and is never paused to be sent later.
+    // When to refetch is decided in one place, by useLiveData.
+    queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+    mutations: { networkMode: 'always', retry: false, gcTime: 0 },
+  },
+});
+
+/** Spread into a query's options to have it stored on the device. */
+export const KEEP_OFFLINE = { meta: { keepOffline: true }, gcTime: Infinity } as const;

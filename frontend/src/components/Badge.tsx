@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE, type Tone } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const MOODS = {
+  good: ['up', 'upTint'],
+  bad: ['down', 'downTint'],
+  caution: ['caution', 'cautionTint'],
+  neutral: ['secondary', 'inset'],
+} as const satisfies Record<string, readonly [Tone, Tone]>;
+
+export type Mood = keyof typeof MOODS;
+
+interface BadgeProps {
+  children: string;
+  mood?: Mood;
+  icon?: IconName;
+  testID?: string;
+}
+
+export function Badge({ children, mood = 'neutral', icon, testID }: BadgeProps): ReactElement {
+  const [tone, tint] = MOODS[mood];
+  return (
+    <View style={[styles.pill, { backgroundColor: usePalette()[tint] }]}>
+      {icon ? <Icon name={icon} size={12} tone={tone} /> : null}
+      <AppText face="badge" tone={tone} testID={testID} style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: SPACE[2],
+    paddingVertical: 3,
+    borderRadius: CORNER.round,
+  },
+  text: { flexShrink: 1 },
+});

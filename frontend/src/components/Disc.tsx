@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { usePalette } from '@/theme/usePalette';
+import { Icon, type IconName } from './Icon';
+
+function initialsOf(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+interface DiscProps {
+  icon?: IconName;
+  /** Shown as initials where there is no icon. */
+  name?: string;
+  size?: number;
+}
+
+export function Disc({ icon, name = '', size = 44 }: DiscProps): ReactElement {
+  const { accent, accentTint } = usePalette();
+  const circle = { width: size, height: size, borderRadius: size / 2, backgroundColor: accentTint };
+  return (
+    <View aria-hidden style={[circle, { alignItems: 'center', justifyContent: 'center' }]}>
+      {icon ? (
+        <Icon name={icon} size={size / 2} tone="accent" />
+      ) : (
+        <Text allowFontScaling={false} style={{ color: accent, fontWeight: '700', fontSize: size * 0.36 }}>
+          {initialsOf(name)}
+        </Text>
+      )}
+    </View>
+  );
+}

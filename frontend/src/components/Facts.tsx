@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, type Tone } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Figure } from './Figure';
+
+interface FactProps {
+  label: string;
+  /** A fact with no value is left out. */
+  value: string | null | undefined;
+  strong?: boolean;
+  testID?: string;
+}
+
+/** A label and its value, for the cards of a detail screen. */
+export function Fact({ label, value, strong, testID }: FactProps): ReactElement | null {
+  if (!value) return null;
+  return (
+    <View style={styles.fact}>
+      <AppText tone="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText face={strong ? 'heading' : 'body'} selectable testID={testID} style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface KeyFigureProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  note?: string;
+  testID?: string;
+}
+
+/** The one large figure at the top of a list or a detail screen. */
+export function KeyFigure({ label, value, tone, note, testID }: KeyFigureProps): ReactElement {
+  return (
+    <Card style={styles.keyFigure}>
+      <AppText face="overline" tone="muted">
+        {label}
+      </AppText>
+      <Figure size={28} tone={tone} testID={testID}>
+        {value}
+      </Figure>
+      {note ? (
+        <AppText face="small" tone="muted">
+          {note}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE[3] },
+  label: { flexShrink: 1, maxWidth: '100%' },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
+  keyFigure: { gap: SPACE[1] },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE, type Tone } from '@/theme/tokens';
+import { useTextScale } from '@/theme/useTextScale';
+import { AppText } from './AppText';
+import { useCardStyles } from './Card';
+import { Disc } from './Disc';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string;
+  /** The disc shows this, or else the title's initials. */
+  icon?: IconName;
+  amount?: string;
+  amountTone?: Tone;
+  /** Under the amount: a caption, or an element such as a badge. */
+  note?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+const TITLE_ROOM = 110;
+
+/** A row as a card. Where the amount does not fit beside the title, it drops below it. */
+export function ListRow({
+  title,
+  detail,
+  icon,
+  amount,
+  amountTone,
+  note,
+  onPress,
+  testID,
+}: ListRowProps): ReactElement {
+  const style = [useCardStyles().card, styles.row];
+  const textScale = useTextScale();
+  const content = (
+    <>
+      {textScale < 1.5 ? <Disc icon={icon} name={title} /> : null}
+      <View style={styles.columns}>
+        <View style={[styles.titles, { flexBasis: TITLE_ROOM * textScale }]}>
+          <AppText face="strong">{title}</AppText>
+          {detail ? (
+            <AppText face="caption" tone="muted">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {amount || note ? (
+          <View style={styles.amounts}>
+            {amount ? (
+              <AppText face="strong" tone={amountTone}>
+                {amount}
+              </AppText>
+            ) : null}
+            {typeof note === 'string' ? (
+              <AppText face="caption" tone="muted">
+                {note}
+              </AppText>
+            ) : (
+              note
+            )}
+          </View>
+        ) : null}
+      </View>
+      {onPress && !amount && !note ? <Icon name="chevron-forward" size={18} tone="muted" /> : null}
+    </>
+  );
+  return onPress ? (
+    <Tappable testID={testID} onPress={() => onPress()} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View testID={testID} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: CORNER.row },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE[2],
+  },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  amounts: { alignItems: 'flex-end', maxWidth: '100%', gap: 2 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Unreachable } from '@/api/errors';
+import { CORE_IDS } from '@/testIds/core';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { ActionButton } from './ActionButton';
+import { EmptyState } from './EmptyState';
+
+/** The part of a query's result that screens show. */
+export interface Loading<Data = unknown> {
+  data: Data | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  refetch(): Promise<unknown>;
+}
+
+const LIST_SHAPE = [78, 78, 78, 78];
+
+/** Blocks of these heights, in place of what is being loaded. */
+export function Skeleton({ heights = LIST_SHAPE }: { heights?: readonly number[] }): ReactElement {
+  const block = { borderRadius: CORNER.card, backgroundColor: usePalette().inset };
+  return (
+    <View role="progressbar" aria-label="Loading" testID={CORE_IDS.skeleton} style={{ gap: SPACE[3] }}>
+      {heights.map((height, index) => (
+        <View key={index} style={[block, { height }]} />
+      ))}
+    </View>
+  );
+}
+
+export function LoadFailure({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
+  const icon = error instanceof Unreachable ? 'cloud-offline-outline' : 'alert-circle-outline';
+  return (
+    <EmptyState icon={icon} title="Could not load this" hint={error.message}>
+      <ActionButton kind="other" onPress={onRetry}>
+        Retry
+      </ActionButton>
+    </EmptyState>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Loading<Data>;
+  skeleton?: readonly number[];
+  children(data: Data): ReactNode;
+}
+
+/** Shows data, a skeleton or the failure: never a zero that was not measured. */
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <LoadFailure error={query.error} onRetry={() => void query.refetch()} />;
+  return <Skeleton heights={skeleton} />;
+}

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Page, Pages } from '@/api/usePages';
+import { SPACE } from '@/theme/tokens';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Loaded, LoadFailure, Skeleton } from './Loaded';
+import { BODY_STYLES, usePullToRefresh } from './ScrollBody';
+
+interface PagedListProps<Item> {
+  pages: Pages<Page<Item>>;
+  renderItem(item: Item): ReactElement;
+  empty: EmptyStateProps;
+  /** Filters and totals, which scroll with the list. */
+  header?: ReactElement;
+  testID?: string;
+}
+
+/** A list that loads its next page as the end comes near. */
+export function PagedList<Item extends { id: string }>({
+  pages,
+  renderItem,
+  empty,
+  header,
+  testID,
+}: PagedListProps<Item>): ReactElement {
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = pages;
+  // A record edited between two pages can come in both. Its latest version is kept.
+  const items = useMemo(
+    () => [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
+    [data],
+  );
+  const loadMore = (): void => {
+    if (hasNextPage && !pages.isFetchingNextPage) void fetchNextPage({ cancelRefetch: isFetching });
+  };
+
+  return (
+    <FlatList
+      testID={testID}
+      tabIndex={0}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="none"
+      refreshControl={usePullToRefresh(pages.refetch)}
+      contentContainerStyle={BODY_STYLES.content}
+      ListHeaderComponent={header && <View style={{ gap: SPACE[3] }}>{header}</View>}
+      ListEmptyComponent={<Loaded query={pages}>{() => <EmptyState {...empty} />}</Loaded>}
+      ListFooterComponent={
+        isFetchNextPageError && error ? (
+          <LoadFailure error={error} onRetry={loadMore} />
+        ) : hasNextPage ? (
+          <Skeleton heights={[78]} />
+        ) : null
+      }
+    />
+  );
+}

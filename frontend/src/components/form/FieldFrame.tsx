@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { SPACE } from '@/theme/tokens';
+import { AppText } from '../AppText';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {
+  return message ? (
+    <AppText role="alert" face="small" tone="down">
+      {message}
+    </AppText>
+  ) : null;
+}
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldFrameProps>): ReactElement {
+  return (
+    <View style={{ gap: SPACE[1] }}>
+      <AppText face="small" tone="secondary">
+        {label}
+      </AppText>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText face="caption" tone="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { parseTypedAmount, toTypedAmount } from '@sales-dashboard/contract/typedAmount';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { LOCALE } from '@/format/useFormats';
+import { TEXT_ZOOM } from '@/theme/textSizing';
+import { CORNER } from '@/theme/tokens';
+import { ChipRow, type Choice } from '../ChipRow';
+import { FieldFrame } from './FieldFrame';
+
+interface Bound<Values extends FieldValues, Checked> {
+  control: Control<Values, unknown, Checked>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+type InputProps = Omit<TextInputProps, 'label' | 'error' | 'theme'>;
+
+export function TextField<Values extends FieldValues, Checked>({
+  control,
+  name,
+  label,
+  hint,
+  ...input
+}: Bound<Values, Checked> & InputProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={error?.message}>
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        dense
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        error={error !== undefined}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        outlineStyle={{ borderRadius: CORNER.row }}
+        style={{ height: 48 * TEXT_ZOOM, fontSize: 16 * TEXT_ZOOM }}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+/** Text that is not a number goes to the form as it is, where its rule refuses it. */
+function toFormValue(typed: string): string {
+  return parseTypedAmount(typed, LOCALE) ?? typed.trim();
+}
+
+/** The user types as their locale writes, and the form holds a plain decimal such as "1250.50". */
+export function NumberField<Values extends FieldValues, Checked>(
+  props: Bound<Values, Checked> & InputProps,
+): ReactElement {
+  const { field } = useController({ control: props.control, name: props.name });
+  const [typed, setTyped] = useState('');
+  const value: string = field.value ?? '';
+
+  function onChangeText(text: string): void {
+    setTyped(text);
+    field.onChange(toFormValue(text));
+  }
+  const shown = toFormValue(typed) === value ? typed : toTypedAmount(value, LOCALE);
+  return (
+    <TextField inputMode="decimal" autoComplete="off" {...props} value={shown} onChangeText={onChangeText} />
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Checked>({
+  control,
+  name,
+  label,
+  hint,
+  choices,
+}: Bound<Values, Checked> & { choices: readonly Choice<string>[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <ChipRow<string> label={label} choices={choices} chosen={field.value} onChoose={field.onChange} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,14 @@
+import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+/** For `useWrite`'s `onFieldErrors`: puts the server's errors beside the form's fields. */
+export function errorsInto<Values extends FieldValues, Checked>(
+  form: UseFormReturn<Values, unknown, Checked>,
+): (fields: Record<string, string>) => boolean {
+  return (fields) => {
+    const known = Object.entries(fields).filter(([name]) => get(form.getValues(), name) !== undefined);
+    known.forEach(([name, message], index) =>
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    return known.length === Object.keys(fields).length;
+  };
+}

@@ -1,0 +1,1 @@
+export { CompanyPickerScreen } from './CompanyPickerScreen';

@@ -1,0 +1,107 @@
+import type { CalendarDate } from '@sales-dashboard/contract/calendar';
+import { useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { refreshCompany } from '@/api/refresh';
+import { AppText } from '@/components/AppText';
+import { LoadFailure, Skeleton } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useDeviceDay } from '@/device/deviceDay';
+import { shareText } from '@/device/shareText';
+import { useFormats } from '@/format/useFormats';
+import { useCompany } from '@/session/hooks';
+import { Freshness } from './Freshness';
+import { Hero } from './Hero';
+import { IndicatorTiles } from './IndicatorTiles';
+import { NoSales } from './NoSales';
+import { PaymentSplit } from './PaymentSplit';
+import { PeriodBar } from './PeriodBar';
+import { PeriodChart } from './PeriodChart';
+import { RecentDays } from './RecentDays';
+import { selectionAround, shownBy, stepped, type Selection } from './selection';
+import { SwipeToStep } from './SwipeToStep';
+import { useShownPeriod } from './useShownPeriod';
+import { baselineText, summaryText, zoneNote } from './wording';
+import { YearChart } from './YearChart';
+
+const PERIOD_SHAPE = [260, 240];
+
+export function DashboardScreen(): ReactElement {
+  const companyId = useCompany().id;
+  const { today, zone } = useDeviceDay();
+  const formats = useFormats();
+  const scroller = useRef<ScrollView>(null);
+  const [selection, select] = useState<Selection>('today');
+  const { unit, firstDate } = shownBy(selection, today);
+  const { overview, query, found, dates } = useShownPeriod(selection);
+  // The headlines are painted first, and the cards below them a moment later.
+  const belowTheHero = useDeferredValue(overview !== undefined, false);
+
+  const refresh = (): Promise<void> => refreshCompany(companyId);
+  const openDay = useCallback(
+    (date: CalendarDate) => {
+      select(selectionAround('day', date, today));
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    },
+    [today],
+  );
+  const note = found && zoneNote(found.reading, zone.offsetAt);
+
+  return (
+    <Screen name="dashboard" query={query}>
+      <Freshness
+        reading={overview}
+        takenAt={(found?.reading ?? overview)?.takenAt}
+        onRefresh={refresh}
+        onShare={found && (() => void shareText(summaryText(found.shown, found.reading, formats)))}
+      />
+      <ScrollBody ref={scroller} onRefresh={refresh}>
+        <PeriodBar selection={selection} dates={dates} onSelect={select} />
+        <SwipeToStep onStep={(steps) => select(stepped({ unit, firstDate }, steps, today))}>
+          {found ? (
+            <Hero
+              shown={found.shown}
+              baseline={baselineText(found.shown.period, found.reading, today, formats)}
+            />
+          ) : query.error ? (
+            <LoadFailure error={query.error} onRetry={refresh} />
+          ) : (
+            <Skeleton heights={PERIOD_SHAPE} />
+          )}
+        </SwipeToStep>
+        {note ? (
+          <AppText face="caption" tone="muted">
+            {note}
+          </AppText>
+        ) : null}
+
+        {belowTheHero && found ? (
+          <>
+            <PaymentSplit
+              shown={found.shown}
+              whenEmpty={
+                <NoSales
+                  lastSaleAt={found.shown.figures.lastSaleAt}
+                  companyHasSales={
+                    overview?.periods.some(({ figures }) => figures.lastSaleAt !== null) ?? true
+                  }
+                  onOpen={(date) => select(selectionAround(unit, date, today))}
+                />
+              }
+            />
+            {unit !== 'year' && found.shown.figures.count + found.shown.baseline.count > 0 ? (
+              <PeriodChart key={`${unit} ${firstDate}`} unit={unit} firstDate={firstDate} />
+            ) : null}
+          </>
+        ) : null}
+        {belowTheHero && overview ? (
+          <>
+            <RecentDays reading={overview} onOpen={openDay} />
+            <YearChart reading={overview} />
+          </>
+        ) : null}
+        {belowTheHero && found ? <IndicatorTiles {...found} dates={dates} /> : null}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Figure } from '@/components/Figure';
+import { Tappable } from '@/components/Tappable';
+import { useFormats } from '@/format/useFormats';
+import { CORE_IDS, type Headline } from '@/testIds/core';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { useTextScale } from '@/theme/useTextScale';
+import { openHistory } from '../history';
+import { ChangeBadge } from './ChangeBadge';
+import { headlinesOf } from './headlines';
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function Hero({ shown, baseline }: { shown: PeriodReading; baseline: string }): ReactElement {
+  const styles = useStyles();
+  const { accent, accentSoft } = usePalette();
+  const headlines = headlinesOf(shown, useFormats());
+  const stacked = useTextScale() >= 1.5;
+
+  function headline(name: Headline, size: number, style?: StyleProp<ViewStyle>): ReactElement {
+    const { label, value, earlier, change } = headlines[name];
+    return (
+      <Tappable
+        accessibilityHint="Lists these sales"
+        onPress={() => openHistory('sales', shown.period)}
+        style={[styles.headline, style]}
+      >
+        <AppText face={name === 'total' ? 'overline' : 'caption'} tone="onAccent">
+          {label}
+        </AppText>
+        <Figure size={size} tone="onAccent" testID={CORE_IDS.headline(name)}>
+          {value}
+        </Figure>
+        <View style={styles.comparison}>
+          <ChangeBadge change={change} testID={CORE_IDS.headlineChange(name)} />
+          <AppText face="caption" tone="onAccent" style={styles.earlier}>{`vs ${earlier}`}</AppText>
+        </View>
+      </Tappable>
+    );
+  }
+
+  return (
+    <LinearGradient colors={[accent, accentSoft]} start={TOP_LEFT} end={BOTTOM_RIGHT} style={styles.hero}>
+      {headline('total', 36)}
+      <View style={[styles.pair, stacked && styles.stack]}>
+        {headline('count', 20, !stacked && styles.count)}
+        {stacked ? null : <View style={styles.divider} />}
+        {headline('average', 20, !stacked && styles.average)}
+      </View>
+      <AppText face="caption" tone="onAccent" testID={CORE_IDS.baseline}>
+        {baseline}
+      </AppText>
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  hero: { padding: SPACE[6], gap: SPACE[4], borderRadius: CORNER.card },
+  headline: { gap: SPACE[1] },
+  comparison: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: SPACE[1],
+  },
+  earlier: { maxWidth: '100%' },
+  pair: { flexDirection: 'row', gap: SPACE[3] },
+  stack: { flexDirection: 'column' },
+  count: { flex: 4 },
+  average: { flex: 5 },
+  divider: { width: 1, backgroundColor: palette.onAccent, opacity: 0.2 },
+}));

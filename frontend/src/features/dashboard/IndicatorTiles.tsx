@@ -1,0 +1,106 @@
+import type { DashboardReading, PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import type { Tally } from '@sales-dashboard/contract/routes/sales';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Heading } from '@/components/AppText';
+import { useCardStyles } from '@/components/Card';
+import { Disc } from '@/components/Disc';
+import { Figure } from '@/components/Figure';
+import type { IconName } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { useFormats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { SPACE } from '@/theme/tokens';
+import { useTextScale } from '@/theme/useTextScale';
+import { openHistory, type HistoryKind } from '../history';
+
+interface TileProps {
+  name: string;
+  label: string;
+  icon: IconName;
+  total: string;
+  note: string;
+  onPress(): void;
+}
+
+function Tile({ name, label, icon, total, note, onPress }: TileProps): ReactElement {
+  const { money } = useFormats();
+  const width = { flexBasis: useTextScale() < 1.5 ? '40%' : '100%' } as const;
+  return (
+    <Tappable onPress={onPress} style={[useCardStyles().card, styles.tile, width]}>
+      <Disc icon={icon} size={40} />
+      <AppText face="overline" tone="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <Figure size={22} testID={CORE_IDS.tile(name)}>
+        {money.amount(total)}
+      </Figure>
+      <AppText face="caption" tone="muted">
+        {note}
+      </AppText>
+    </Tappable>
+  );
+}
+
+interface IndicatorTilesProps {
+  shown: PeriodReading;
+  reading: DashboardReading;
+  dates: string;
+}
+
+export function IndicatorTiles({
+  shown: { period, figures },
+  reading,
+  dates,
+}: IndicatorTilesProps): ReactElement {
+  const { count, date } = useFormats();
+  const { overdue } = reading;
+  const tile = (
+    kind: HistoryKind,
+    label: string,
+    icon: IconName,
+    tally: Tally,
+    noun: string,
+  ): ReactElement => (
+    <Tile
+      name={kind}
+      label={label}
+      icon={icon}
+      total={tally.total}
+      note={count(tally.count, noun)}
+      onPress={() => openHistory(kind, period)}
+    />
+  );
+
+  return (
+    <>
+      <View>
+        <Heading>Indicators</Heading>
+        <AppText face="caption" tone="muted">
+          {dates}
+        </AppText>
+      </View>
+      <View style={styles.grid}>
+        {tile('sales', 'Sales', 'cart-outline', figures, 'sale')}
+        {tile('income', 'Income', 'trending-up-outline', figures.income, 'movement')}
+        {tile('expenses', 'Expenses', 'trending-down-outline', figures.expenses, 'movement')}
+        {tile('invoices', 'Invoices', 'document-text-outline', figures.invoices, 'issued invoice')}
+        <Tile
+          name="overdue"
+          label="Overdue receivables"
+          icon="alarm-outline"
+          total={overdue.total}
+          note={`${count(overdue.clientCount, 'client')}, as of ${date(reading.today)}`}
+          onPress={() => router.push('/receivables')}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE[3] },
+  tile: { flexGrow: 1, gap: 2 },
+  label: { marginTop: SPACE[2] },
+});

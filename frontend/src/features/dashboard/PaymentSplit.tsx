@@ -1,0 +1,120 @@
+import type { PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import {
+  PAYMENT_METHOD_NAMES,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '@sales-dashboard/contract/paymentMethods';
+import { formatPercent } from '@sales-dashboard/contract/percent';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Tappable } from '@/components/Tappable';
+import { LOCALE, useFormats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { SPACE, type Tone } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { useTextScale } from '@/theme/useTextScale';
+import { openHistory } from '../history';
+import { drawings } from './charts/lazyDrawings';
+import { Swatch } from './charts/Swatch';
+import { sharesOf } from './wording';
+
+const TONES: Record<PaymentMethod, Tone> = {
+  cash: 'cash',
+  card: 'cardPayment',
+  transfer: 'transfer',
+  other: 'otherPayment',
+};
+const DONUT_SIZE = 120;
+const LEGEND_ROOM = 170;
+
+/** `whenEmpty` stands in for a donut that would have nothing to draw. */
+export function PaymentSplit({
+  shown,
+  whenEmpty,
+}: {
+  shown: PeriodReading;
+  whenEmpty: ReactNode;
+}): ReactElement {
+  const { money, count, scale } = useFormats();
+  const palette = usePalette();
+  const charts = drawings.useExports();
+  const textScale = useTextScale();
+  const { methods, refunds, voided } = shown.figures;
+  const shares = sharesOf(shown, scale);
+  const shareOf = (method: PaymentMethod): string => formatPercent(shares?.[method] ?? null, LOCALE);
+  const drawn = PAYMENT_METHODS.filter((method) => Number(methods[method].total) > 0);
+  const slices = drawn.map((method) => ({
+    value: Number(methods[method].total),
+    color: palette[TONES[method]],
+  }));
+  const described = drawn.map((method) => `${PAYMENT_METHOD_NAMES[method]} ${shareOf(method)}`).join(', ');
+
+  return (
+    <Card title="Payment methods">
+      {shown.figures.count === 0 ? whenEmpty : null}
+      <View style={styles.split}>
+        {drawn.length > 0 ? (
+          <View
+            accessible
+            role="img"
+            aria-label={`Shares of total received: ${described}`}
+            style={styles.donut}
+          >
+            {typeof charts === 'object' ? (
+              <charts.Donut slices={slices} size={DONUT_SIZE} background={palette.card} />
+            ) : null}
+          </View>
+        ) : null}
+        <View style={[styles.legend, { flexBasis: LEGEND_ROOM * textScale }]}>
+          {PAYMENT_METHODS.map((method) => (
+            <Tappable
+              key={method}
+              onPress={() => openHistory('sales', shown.period, method)}
+              style={styles.method}
+            >
+              <Swatch tone={TONES[method]} />
+              <View style={styles.amount}>
+                <AppText face="caption" tone="muted">
+                  {PAYMENT_METHOD_NAMES[method]}
+                </AppText>
+                <Figure size={14} testID={CORE_IDS.methodTotal(method)}>
+                  {money.amount(methods[method].total)}
+                </Figure>
+              </View>
+              <AppText face="subtitle" tone="secondary" testID={CORE_IDS.share(method)}>
+                {shareOf(method)}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
+      </View>
+      {refunds.count > 0 ? (
+        <AppText
+          face="caption"
+          tone="muted"
+        >{`After ${count(refunds.count, 'refund')}: ${money.amount(refunds.total)}`}</AppText>
+      ) : null}
+      {voided.count > 0 ? (
+        <AppText face="caption" tone="muted">{`${count(voided.count, 'voided sale')} not counted`}</AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE[6],
+    rowGap: SPACE[2],
+  },
+  donut: { width: DONUT_SIZE, height: DONUT_SIZE },
+  legend: { flexGrow: 1, flexShrink: 1 },
+  method: { flexDirection: 'row', alignItems: 'center', gap: SPACE[2] },
+  amount: { flex: 1 },
+});

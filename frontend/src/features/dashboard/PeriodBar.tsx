@@ -1,0 +1,75 @@
+import { PERIOD_NAMES, type PeriodName } from '@sales-dashboard/contract/periods';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Heading } from '@/components/AppText';
+import { ChipRow, type Choice } from '@/components/ChipRow';
+import { IconButton } from '@/components/Tappable';
+import { useDeviceDay } from '@/device/deviceDay';
+import { useFormats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { SPACE } from '@/theme/tokens';
+import { chipFor, holdsToday, selectionAround, shownBy, stepped, type Selection } from './selection';
+import { periodTitle } from './wording';
+
+const CHIPS = PERIOD_NAMES.map((name): Choice<PeriodName> => ({
+  value: name,
+  label: name.charAt(0).toUpperCase() + name.slice(1),
+  testID: CORE_IDS.period(name),
+}));
+
+interface PeriodBarProps {
+  selection: Selection;
+  dates: string;
+  onSelect(selection: Selection): void;
+}
+
+export function PeriodBar({ selection, dates, onSelect }: PeriodBarProps): ReactElement {
+  const { today } = useDeviceDay();
+  const formats = useFormats();
+  const shown = shownBy(selection, today);
+  const { unit } = shown;
+
+  return (
+    <>
+      <ChipRow label="Period" choices={CHIPS} chosen={chipFor(selection)} onChoose={onSelect} />
+      <View>
+        <View style={styles.row}>
+          <Heading face="title" style={styles.title}>
+            {periodTitle(shown, today, formats)}
+          </Heading>
+          <View style={styles.steps}>
+            {typeof selection === 'string' ? null : (
+              <IconButton
+                icon="today-outline"
+                label="Back to now"
+                tone="accent"
+                onPress={() => onSelect(selectionAround(unit, today, today))}
+              />
+            )}
+            <IconButton
+              icon="chevron-back"
+              label={`Previous ${unit}`}
+              onPress={() => onSelect(stepped(shown, -1, today))}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label={`Next ${unit}`}
+              disabled={holdsToday(shown, today)}
+              onPress={() => onSelect(stepped(shown, 1, today))}
+            />
+          </View>
+        </View>
+        <AppText face="subtitle" tone="muted" testID={CORE_IDS.periodDates} style={styles.dates}>
+          {dates}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  steps: { flexDirection: 'row', marginRight: -SPACE[2] },
+  dates: { marginTop: -SPACE[1] },
+});

@@ -1,0 +1,69 @@
+import { addToDate, type CalendarDate } from '@sales-dashboard/contract/calendar';
+import { memo, type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Loaded';
+import { useFormats, type Formats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { Comparison, type Column } from './charts/Comparison';
+import { useSlices, type Slices } from './queries';
+
+interface PeriodChartProps {
+  unit: 'day' | 'week' | 'month';
+  firstDate: CalendarDate;
+}
+
+const CHART_SHAPE = [201];
+
+function columnsOf(
+  { current, earlier, runningIndex }: Slices,
+  { unit, firstDate }: PeriodChartProps,
+  { date }: Formats,
+): Column[] {
+  const earlierFirstDate = addToDate(firstDate, -1, unit);
+  const label = (first: CalendarDate, index: number): string =>
+    unit === 'day'
+      ? `${date(first, 'short')}, ${String(index).padStart(2, '0')}:00`
+      : date(addToDate(first, index, 'day'), 'withWeekday');
+
+  function tick(index: number): string | null {
+    if (unit === 'week') return date(addToDate(firstDate, index, 'day'), 'weekdayShort');
+    if (unit === 'day') return index % 3 === 0 ? String(index).padStart(2, '0') : null;
+    return index % 5 === 4 || index === 0 ? String(index + 1) : null;
+  }
+
+  // Two months can differ in length.
+  return Array.from({ length: Math.max(current.length, earlier.length) }, (_, index) => {
+    const unfinished = index === runningIndex;
+    const name = `${label(firstDate, index)}${unfinished ? ', so far' : ''}`;
+    return {
+      tick: tick(index),
+      unfinished,
+      current: { label: index < current.length ? name : 'No such day', total: current[index]?.total ?? null },
+      earlier: {
+        label: index < earlier.length ? label(earlierFirstDate, index) : 'No such day',
+        total: earlier[index]?.total ?? null,
+      },
+    };
+  });
+}
+
+export const PeriodChart = memo(function PeriodChart(shown: PeriodChartProps): ReactElement {
+  const formats = useFormats();
+  const { data, error, dataUpdatedAt, isFetchedAfterMount } = useSlices(shown.unit, shown.firstDate);
+  const noun = shown.unit === 'day' ? 'hour' : 'day';
+  // It is a request of its own, so it can be older than the figures above it.
+  const dated = data && (error || !isFetchedAfterMount) ? `, as of ${formats.moment(dataUpdatedAt)}` : '';
+
+  return (
+    <Card title={`By ${noun}`} hint={`Against the ${shown.unit} before${dated}`}>
+      {data ? (
+        <Comparison columns={columnsOf(data, shown, formats)} noun={noun} testID={CORE_IDS.chart('period')} />
+      ) : error ? (
+        <AppText face="small" tone="muted">{`This chart could not be loaded. ${error.message}.`}</AppText>
+      ) : (
+        <Skeleton heights={CHART_SHAPE} />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,79 @@
+import { daysBetween, type CalendarDate } from '@sales-dashboard/contract/calendar';
+import type { DashboardReading } from '@sales-dashboard/contract/dashboardPlan';
+import { toMinor } from '@sales-dashboard/contract/money';
+import { changeBetween } from '@sales-dashboard/contract/percent';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Tappable } from '@/components/Tappable';
+import { useDeviceDay } from '@/device/deviceDay';
+import { useFormats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { SPACE } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { ChangeBadge } from './ChangeBadge';
+import { cutOff, dayName } from './wording';
+
+interface RecentDaysProps {
+  reading: DashboardReading;
+  onOpen(date: CalendarDate): void;
+}
+
+export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDaysProps): ReactElement {
+  const styles = useStyles();
+  const formats = useFormats();
+  const { today } = useDeviceDay();
+  const { money, scale } = formats;
+  const unfinished = reading.today === today ? 'so far' : `until ${cutOff(reading)}`;
+
+  return (
+    <Card title="Last 5 days" hint="Each against the whole day before">
+      <View>
+        {reading.days.map((day, index) => {
+          const dayBefore = reading.days[index + 1];
+          if (!dayBefore) return null;
+          const daysAgo = daysBetween(day.firstDate, today);
+          const change = changeBetween(toMinor(dayBefore.total, scale), toMinor(day.total, scale));
+          return (
+            <Tappable
+              key={day.firstDate}
+              accessibilityHint="Opens this day"
+              onPress={() => onOpen(day.firstDate)}
+              style={styles.day}
+            >
+              <View style={styles.line}>
+                <AppText face="strong">
+                  {dayName(day.firstDate, today, formats)}
+                  <AppText face="caption" tone="muted">
+                    {`  ${formats.date(day.firstDate, 'short')}${index === 0 ? `, ${unfinished}` : ''}`}
+                  </AppText>
+                </AppText>
+                <AppText face="strong" testID={CORE_IDS.day(daysAgo, 'total')} style={styles.total}>
+                  {money.amount(day.total)}
+                </AppText>
+              </View>
+              <View style={styles.line}>
+                <AppText face="caption" tone="muted">
+                  {`${formats.count(day.count, 'sale')} · average `}
+                  <AppText face="caption" tone="secondary" testID={CORE_IDS.day(daysAgo, 'average')}>
+                    {money.average(day.total, day.count)}
+                  </AppText>
+                </AppText>
+                <View style={styles.total}>
+                  <ChangeBadge change={change} testID={CORE_IDS.day(daysAgo, 'change')} />
+                </View>
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  day: { paddingVertical: SPACE[2], gap: 2, borderTopWidth: 1, borderTopColor: palette.line },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE[2] },
+  total: { marginLeft: 'auto', maxWidth: '100%' },
+}));

@@ -1,0 +1,38 @@
+import type { DashboardReading } from '@sales-dashboard/contract/dashboardPlan';
+import { addToDate } from '@sales-dashboard/contract/calendar';
+import { memo, type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { useFormats } from '@/format/useFormats';
+import { CORE_IDS } from '@/testIds/core';
+import { Comparison, type Column } from './charts/Comparison';
+
+export const YearChart = memo(function YearChart({ reading }: { reading: DashboardReading }): ReactElement {
+  const { date } = useFormats();
+  const { months, monthsLastYear, today } = reading;
+  const year = Number(today.slice(0, 4));
+  const empty = [...months, ...monthsLastYear].every(({ total }) => Number(total) === 0);
+
+  const columns = monthsLastYear.map(({ firstDate, total }, index): Column => {
+    const unfinished = index === months.length - 1;
+    const name = date(addToDate(firstDate, 1, 'year'), 'monthAndYear');
+    return {
+      tick: date(firstDate, 'monthLetter'),
+      earlier: { label: date(firstDate, 'monthAndYear'), total },
+      current: { label: unfinished ? `${name}, partial` : name, total: months[index]?.total ?? null },
+      unfinished,
+    };
+  });
+
+  return (
+    <Card title="Month by month" hint={`${year} against ${year - 1}`}>
+      {empty ? (
+        <AppText face="small" tone="muted">
+          Nothing to compare yet.
+        </AppText>
+      ) : (
+        <Comparison columns={columns} noun="month" testID={CORE_IDS.chart('year')} />
+      )}
+    </Card>
+  );
+});

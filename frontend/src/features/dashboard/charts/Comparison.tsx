@@ -1,0 +1,115 @@
+import { NO_VALUE } from '@sales-dashboard/contract/moneyFormat';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Figure } from '@/components/Figure';
+import { IconButton } from '@/components/Tappable';
+import { useFormats } from '@/format/useFormats';
+import { SPACE, type Tone } from '@/theme/tokens';
+import { useTextScale } from '@/theme/useTextScale';
+import { Plot } from './Plot';
+import { Swatch } from './Swatch';
+
+export interface Bar {
+  label: string;
+  /** Null where there is nothing to measure, such as a month that has not begun. */
+  total: string | null;
+}
+
+export interface Column {
+  tick: string | null;
+  current: Bar;
+  earlier: Bar;
+  unfinished: boolean;
+}
+
+interface ComparisonProps {
+  columns: Column[];
+  /** What a column is: "hour", "day" or "month". */
+  noun: string;
+  testID: string;
+}
+
+function busiest(columns: Column[]): number {
+  const totals = columns.map(({ current }) => Number(current.total));
+  return totals.indexOf(Math.max(...totals));
+}
+
+/** A period against an earlier one, with both values of the chosen column as its legend. */
+export function Comparison({ columns, noun, testID }: ComparisonProps): ReactElement {
+  const { money } = useFormats();
+  const stacked = useTextScale() >= 1.5;
+  const [tapped, setTapped] = useState<number | null>(null);
+  const underWay = columns.findIndex(({ unfinished }) => unfinished);
+  const chosen = Math.max(
+    0,
+    Math.min(tapped ?? (underWay < 0 ? busiest(columns) : underWay), columns.length - 1),
+  );
+  const column = columns[chosen];
+
+  const amount = ({ total }: Bar): string => (total === null ? NO_VALUE : money.amount(total));
+  const description = columns
+    .flatMap(({ current, earlier }) => [current, earlier].filter(({ total }) => total !== null))
+    .map((bar) => `${bar.label}: ${amount(bar)}`)
+    .join('; ');
+  const legend = (bar: Bar, tone: Tone, side: string): ReactElement => (
+    <View style={!stacked && styles.grow}>
+      <View style={styles.label}>
+        <Swatch tone={tone} />
+        <AppText face="caption" tone="muted" style={styles.grow}>
+          {bar.label}
+        </AppText>
+      </View>
+      <Figure size={15} testID={`${testID}-${side}`} style={styles.value}>
+        {amount(bar)}
+      </Figure>
+    </View>
+  );
+
+  return (
+    <>
+      <Plot
+        testID={testID}
+        description={description}
+        chosen={chosen}
+        onChoose={setTapped}
+        columns={columns.map((each) => ({
+          ...each,
+          current: Number(each.current.total),
+          earlier: Number(each.earlier.total),
+        }))}
+      />
+      <View style={styles.readout}>
+        <IconButton
+          icon="caret-back"
+          tone="muted"
+          label={`Earlier ${noun} in the chart`}
+          disabled={chosen === 0}
+          onPress={() => setTapped(chosen - 1)}
+        />
+        {column ? (
+          <View style={[styles.grow, styles.values, stacked && styles.stack]}>
+            {legend(column.earlier, 'earlier', 'earlier')}
+            {legend(column.current, column.unfinished ? 'unfinished' : 'accent', 'current')}
+          </View>
+        ) : null}
+        <IconButton
+          icon="caret-forward"
+          tone="muted"
+          label={`Later ${noun} in the chart`}
+          disabled={chosen === columns.length - 1}
+          onPress={() => setTapped(chosen + 1)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACE[3] },
+  values: { flexDirection: 'row', gap: SPACE[2] },
+  stack: { flexDirection: 'column' },
+  grow: { flex: 1 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { marginTop: 'auto' },
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useFormats } from '@/format/useFormats';
+import { CORNER } from '@/theme/tokens';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { compact, roundTicks } from './axis';
+import { drawings } from './lazyDrawings';
+
+export interface PlotColumn {
+  /** The label under it, if it has one. */
+  tick: string | null;
+  earlier: number;
+  current: number;
+  unfinished: boolean;
+}
+
+interface PlotProps {
+  columns: PlotColumn[];
+  chosen: number;
+  onChoose(index: number): void;
+  /** Every value, in words. */
+  description: string;
+  testID: string;
+}
+
+const HEIGHT = 120;
+const AXIS_WIDTH = 36;
+const TICK_WIDTH = 40;
+const TICK_HEIGHT = 14;
+
+/** Pairs of bars on round axes. A tap anywhere in a column chooses it, however thin its bars. */
+export function Plot({ columns, chosen, onChoose, description, testID }: PlotProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { number } = useFormats();
+  const charts = drawings.useExports();
+  const [width, setWidth] = useState(0);
+  const ticks = roundTicks(Math.max(...columns.flatMap(({ earlier, current }) => [earlier, current])));
+  const [top = 1] = ticks;
+  const slot = width / columns.length;
+  const pairs = columns.map(
+    ({ earlier, current, unfinished }) =>
+      [
+        { value: earlier, color: palette.earlier },
+        { value: current, color: unfinished ? palette.unfinished : palette.accent },
+      ] as const,
+  );
+
+  return (
+    <View accessible role="img" aria-label={description} style={styles.frame}>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      >
+        <View style={[styles.chosen, { left: chosen * slot, width: slot }]} />
+        {ticks.map((tick) => (
+          <View key={tick} style={[styles.rule, { bottom: (HEIGHT * tick) / top }]}>
+            <Text allowFontScaling={false} style={[styles.tick, styles.valueTick]}>
+              {compact(tick, number)}
+            </Text>
+          </View>
+        ))}
+        {columns.map(({ tick }, index) =>
+          tick === null ? null : (
+            <Text
+              key={index}
+              allowFontScaling={false}
+              style={[styles.tick, styles.columnTick, { left: (index + 0.5) * slot - TICK_WIDTH / 2 }]}
+            >
+              {tick}
+            </Text>
+          ),
+        )}
+        <View style={styles.bars}>
+          {width > 0 && typeof charts === 'object' ? (
+            <charts.PairedBars pairs={pairs} width={width} height={HEIGHT} top={top} />
+          ) : null}
+        </View>
+        <View
+          testID={testID}
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) => onChoose(Math.floor(nativeEvent.locationX / slot))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { paddingLeft: AXIS_WIDTH, paddingTop: TICK_HEIGHT / 2, paddingBottom: TICK_HEIGHT + 4 },
+  plot: { height: HEIGHT },
+  bars: { height: HEIGHT, overflow: 'hidden' },
+  chosen: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: CORNER.small / 2,
+    backgroundColor: palette.inset,
+  },
+  rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: palette.line },
+  tick: { position: 'absolute', fontSize: 11, lineHeight: TICK_HEIGHT, color: palette.muted },
+  valueTick: { top: -TICK_HEIGHT / 2, left: -AXIS_WIDTH - 4, width: AXIS_WIDTH, textAlign: 'right' },
+  columnTick: { top: HEIGHT + 4, width: TICK_WIDTH, textAlign: 'center' },
+}));

@@ -1,0 +1,73 @@
+// The chart library loads after the first figures. Import nothing else here: see lazyScreen.
+import { memo, type ReactElement } from 'react';
+import { BarChart, PieChart } from 'react-native-gifted-charts';
+
+export interface Mark {
+  value: number;
+  color: string;
+}
+
+// Redrawing is the slowest part of a refresh, and most refreshes change no mark.
+function sameDrawing(before: object, after: object): boolean {
+  return JSON.stringify(before) === JSON.stringify(after);
+}
+
+interface DonutProps {
+  slices: Mark[];
+  size: number;
+  background: string;
+}
+
+export const Donut = memo(function Donut({ slices, size, background }: DonutProps): ReactElement {
+  return (
+    <PieChart donut data={slices} radius={size / 2} innerRadius={size * 0.32} innerCircleColor={background} />
+  );
+}, sameDrawing);
+
+interface PairedBarsProps {
+  pairs: (readonly [Mark, Mark])[];
+  width: number;
+  height: number;
+  top: number;
+}
+
+/** Bars alone, filling the given box exactly, so that the caller's axes line up with them. */
+export const PairedBars = memo(function PairedBars({
+  pairs,
+  width,
+  height,
+  top,
+}: PairedBarsProps): ReactElement {
+  const slot = width / pairs.length;
+  const barWidth = Math.min(slot * 0.36, 16);
+  const gap = slot - 2 * barWidth;
+  const bars = pairs.flatMap((pair) =>
+    pair.map(({ value, color }, side) => ({
+      value: Math.max(value, 0),
+      frontColor: color,
+      spacing: side * gap,
+    })),
+  );
+  return (
+    <BarChart
+      data={bars}
+      width={width}
+      height={height}
+      maxValue={top}
+      barWidth={barWidth}
+      barBorderTopLeftRadius={2}
+      barBorderTopRightRadius={2}
+      initialSpacing={gap / 2}
+      endSpacing={0}
+      hideAxesAndRules
+      hideYAxisText
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      yAxisExtraHeight={0}
+      xAxisLabelsHeight={0}
+      disableScroll
+      disablePress
+    />
+  );
+}, sameDrawing);

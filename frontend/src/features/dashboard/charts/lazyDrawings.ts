@@ -1,0 +1,3 @@
+import { lazyModule } from '@/lib/lazyModule';
+
+export const drawings = lazyModule(() => import('./drawings'));

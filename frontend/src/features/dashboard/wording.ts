@@ -1,0 +1,98 @@
+import {
+  addToDate,
+  daysBetween,
+  firstDateOf,
+  MINUTE,
+  toIso,
+  type CalendarDate,
+} from '@sales-dashboard/contract/calendar';
+import type { DashboardReading, PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import { toMinor } from '@sales-dashboard/contract/money';
+import {
+  byPaymentMethod,
+  PAYMENT_METHOD_NAMES,
+  PAYMENT_METHODS,
+} from '@sales-dashboard/contract/paymentMethods';
+import { formatChange, formatPercent, paymentShares } from '@sales-dashboard/contract/percent';
+import type { Period } from '@sales-dashboard/contract/periods';
+import { LOCALE, type Formats } from '@/format/useFormats';
+import { headlinesOf } from './headlines';
+import type { Shown } from './selection';
+
+export function dayName(date: CalendarDate, today: CalendarDate, formats: Formats): string {
+  return ['Today', 'Yesterday'][daysBetween(date, today)] ?? formats.date(date, 'weekday');
+}
+
+export function periodTitle({ unit, firstDate }: Shown, today: CalendarDate, formats: Formats): string {
+  if (unit === 'day') return dayName(firstDate, today, formats);
+  if (firstDate === firstDateOf(unit, today)) return `This ${unit}`;
+  if (unit === 'year') return firstDate.slice(0, 4);
+  if (unit === 'month') return formats.date(firstDate, 'month');
+  const weeksAgo = Math.floor(daysBetween(firstDate, today) / 7);
+  return weeksAgo === 1 ? 'Last week' : `${weeksAgo} weeks ago`;
+}
+
+/** The time of day at which the figures were read, in the zone that they were counted in. */
+export function cutOff({ takenAt, zone }: DashboardReading): string {
+  return toIso(takenAt + zone.offset * MINUTE).slice(11, 16);
+}
+
+/** A period that was still running when it was read, on an earlier day, says where it stops. */
+export function periodDates(
+  period: Period,
+  reading: DashboardReading,
+  today: CalendarDate,
+  formats: Formats,
+): string {
+  const dates = formats.dates(period.firstDate, period.lastDate);
+  return period.running && reading.today !== today ? `${dates}, until ${cutOff(reading)}` : dates;
+}
+
+/** "vs yesterday until 14:05 (Sat, Mar 22)", or "vs Feb 1 – Feb 23, 2025 until 14:05". */
+export function baselineText(
+  { unit, baseline }: Period,
+  reading: DashboardReading,
+  today: CalendarDate,
+  formats: Formats,
+): string {
+  const until = baseline.partial ? ` until ${cutOff(reading)}` : '';
+  return unit === 'day' && baseline.firstDate === addToDate(today, -1, 'day')
+    ? `vs yesterday${until} (${formats.date(baseline.firstDate, 'withWeekday')})`
+    : `vs ${formats.dates(baseline.firstDate, baseline.lastDate)}${until}`;
+}
+
+/** Says so where the days counted are not the company's own, or no longer the device's. */
+export function zoneNote(
+  { zone, company, companyOffset, takenAt }: DashboardReading,
+  deviceOffsetAt: (instant: number) => number,
+): string | null {
+  if (zone.offset !== companyOffset)
+    return `Days are counted in ${zone.name} time. The company is in ${company.timezone}.`;
+  return zone.offset === deviceOffsetAt(takenAt) ? null : `Days are counted in ${zone.name} time.`;
+}
+
+export function sharesOf({ figures }: PeriodReading, scale: number): ReturnType<typeof paymentShares> {
+  return paymentShares(byPaymentMethod((method) => toMinor(figures.methods[method].total, scale)));
+}
+
+/** The period as a message to send to someone. It carries its own dates, since it will be read later. */
+export function summaryText(shown: PeriodReading, reading: DashboardReading, formats: Formats): string {
+  const { period, figures } = shown;
+  const { baseline } = period;
+  const until = ` until ${cutOff(reading)}`;
+  const shares = sharesOf(shown, formats.scale);
+  const methods = PAYMENT_METHODS.filter((method) => Number(figures.methods[method].total) !== 0).map(
+    (method) =>
+      `${PAYMENT_METHOD_NAMES[method]}: ${formats.money.amount(figures.methods[method].total)} (${formatPercent(shares?.[method] ?? null, LOCALE)})`,
+  );
+  return [
+    reading.company.name,
+    `${formats.dates(period.firstDate, period.lastDate)}${period.running ? until : ''}`,
+    ...Object.values(headlinesOf(shown, formats)).map(
+      ({ label, value, change }) =>
+        `${label}: ${value}${change === null ? '' : ` (${formatChange(change, LOCALE)})`}`,
+    ),
+    `Compared with ${formats.dates(baseline.firstDate, baseline.lastDate)}${baseline.partial ? until : ''}`,
+    ...methods,
+  ].join('\n');
+}

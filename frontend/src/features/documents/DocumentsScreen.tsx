@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/Screen';
+
+export function DocumentsScreen(): ReactElement {
+  return <Screen name="documents" title="Documents" />;
+}

@@ -1,0 +1,1 @@
+export { openHistory, type HistoryKind } from './openHistory';

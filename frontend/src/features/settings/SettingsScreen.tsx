@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Heading } from '@/components/AppText';
+import { ChipRow, type Choice } from '@/components/ChipRow';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useAppState, useCompany } from '@/session/hooks';
+import { sessionChanged, store, type Appearance } from '@/session/store';
+import { SignOutButton } from './SignOutButton';
+
+const APPEARANCES: Choice<Appearance>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const session = useAppState((state) => state.session);
+  const company = useCompany();
+  return (
+    <Screen name="settings" title="Settings">
+      <ScrollBody>
+        <Heading>Active company</Heading>
+        <ListRow
+          title={company.name}
+          detail={`${company.currency} · ${company.timezone}`}
+          onPress={() => router.push('/companies')}
+        />
+
+        <Heading>Appearance</Heading>
+        <ChipRow
+          label="Appearance"
+          choices={APPEARANCES}
+          chosen={session?.appearance ?? null}
+          onChoose={(appearance) => store.dispatch(sessionChanged({ appearance }))}
+        />
+
+        <Heading>Account</Heading>
+        {session ? <ListRow title={session.user.displayName} detail={session.user.email} /> : null}
+        <SignOutButton />
+      </ScrollBody>
+    </Screen>
+  );
+}

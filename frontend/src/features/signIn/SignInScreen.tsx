@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { credentials } from '@sales-dashboard/contract/routes/auth';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { messageOf } from '@/api/errors';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText, Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Disc } from '@/components/Disc';
+import { FieldError } from '@/components/form/FieldFrame';
+import { TextField } from '@/components/form/fields';
+import { FormBody } from '@/components/form/FormBody';
+import { Screen } from '@/components/Screen';
+import { useAppState } from '@/session/hooks';
+import { signIn } from '@/session/signIn';
+import { CORE_IDS } from '@/testIds/core';
+import { SPACE } from '@/theme/tokens';
+
+export function SignInScreen(): ReactElement {
+  const notice = useAppState((state) => state.notice);
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(credentials),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = handleSubmit((typed) =>
+    signIn(typed).catch((error: unknown) => setError('root', { message: messageOf(error) })),
+  );
+  const submitOnce = (): void => void (formState.isSubmitting || submit());
+
+  return (
+    <Screen name="sign-in">
+      <FormBody contentContainerStyle={styles.centred}>
+        <View style={styles.welcome}>
+          <Disc icon="stats-chart" size={64} />
+          <Heading face="title">Sales Dashboard</Heading>
+          <AppText face="subtitle" tone="muted">
+            Sign in to see what the business took today.
+          </AppText>
+        </View>
+        <Card>
+          <TextField
+            control={control}
+            name="email"
+            label="Email"
+            testID={CORE_IDS.signInEmail}
+            inputMode="email"
+            autoComplete="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <TextField
+            control={control}
+            name="password"
+            label="Password"
+            testID={CORE_IDS.signInPassword}
+            secureTextEntry
+            autoComplete="current-password"
+            autoCapitalize="none"
+            enterKeyHint="go"
+            onSubmitEditing={submitOnce}
+          />
+          <FieldError message={formState.submitCount > 0 ? formState.errors.root?.message : notice} />
+          <ActionButton busy={formState.isSubmitting} onPress={submitOnce} testID={CORE_IDS.signInSubmit}>
+            Sign in
+          </ActionButton>
+        </Card>
+      </FormBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACE[6] },
+  welcome: { gap: SPACE[2], paddingBottom: SPACE[3] },
+});

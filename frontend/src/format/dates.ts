@@ -1,0 +1,74 @@
+import {
+  dateAt,
+  midnightOf,
+  toIso,
+  wallClockAt,
+  type CalendarDate,
+  type Instant,
+} from '@sales-dashboard/contract/calendar';
+import type { DeviceDay } from '@/device/deviceDay';
+
+const DATE_STYLES = {
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  month: { month: 'long' },
+  monthLetter: { month: 'narrow' },
+  monthAndYear: { month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** An instant in milliseconds, or as the API writes it. */
+type When = Instant | string;
+
+export interface DateFormats {
+  date(date: CalendarDate, style?: DateStyle): string;
+  /** "Mar 17 – Mar 23, 2025", or one date where both are the same. */
+  dates(first: CalendarDate, last: CalendarDate): string;
+  /** The date of an instant on this device. */
+  dayOf(when: When): CalendarDate;
+  /** "14:05" */
+  time(when: When): string;
+  /** "14:05" for today, and "Mar 22, 14:05" for another day. */
+  moment(when: When): string;
+  /** "Mar 23, 2025, 14:05" */
+  dateTime(when: When): string;
+}
+
+export function dateFormats(locale: string, { today, zone }: DeviceDay): DateFormats {
+  const formats = new Map<DateStyle, Intl.DateTimeFormat>();
+  const instantOf = (when: When): Instant => (typeof when === 'string' ? Date.parse(when) : when);
+  const dayOf = (when: When): CalendarDate => dateAt(instantOf(when), zone);
+  const time = (when: When): string => toIso(wallClockAt(instantOf(when), zone)).slice(11, 16);
+  const sameYear = (one: CalendarDate, other: CalendarDate): boolean => one.slice(0, 4) === other.slice(0, 4);
+
+  function date(day: CalendarDate, style: DateStyle = 'medium'): string {
+    // Periods are Gregorian whatever calendar the locale prefers.
+    const format =
+      formats.get(style) ??
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' });
+    formats.set(style, format);
+    return format.format(midnightOf(day));
+  }
+
+  return {
+    date,
+    dayOf,
+    time,
+    dates: (first, last) =>
+      first === last
+        ? date(first, 'full')
+        : `${date(first, sameYear(first, last) ? 'short' : 'medium')} – ${date(last)}`,
+    moment(when) {
+      const day = dayOf(when);
+      return day === today
+        ? time(when)
+        : `${date(day, sameYear(day, today) ? 'short' : 'medium')}, ${time(when)}`;
+    },
+    dateTime: (when) => `${date(dayOf(when))}, ${time(when)}`,
+  };
+}

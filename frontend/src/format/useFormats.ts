@@ -1,0 +1,51 @@
+import type { Denomination } from '@sales-dashboard/contract/money';
+import { moneyFormat, type MoneyFormat } from '@sales-dashboard/contract/moneyFormat';
+import { createSelector } from '@reduxjs/toolkit';
+import { useDeviceDay, type DeviceDay } from '@/device/deviceDay';
+import { deviceLocale } from '@/device/region';
+import { useCompany } from '@/session/hooks';
+import { dateFormats, type DateFormats } from './dates';
+
+export const LOCALE = deviceLocale();
+
+export interface Formats extends DateFormats {
+  money: MoneyFormat;
+  /** The company's stored decimals. */
+  scale: number;
+  /** A count or a quantity, as the locale writes it. */
+  number(value: number | string): string;
+  /** "1 sale", "2 sales" */
+  count(value: number, noun: string): string;
+}
+
+// Making an Intl formatter is slow, so every component shares these.
+const datesFor = createSelector([(day: DeviceDay) => day], (day) => dateFormats(LOCALE, day), {
+  devModeChecks: { identityFunctionCheck: 'never' },
+});
+
+const formatsFor = createSelector(
+  [
+    datesFor,
+    (_: DeviceDay, { currency }: Denomination) => currency,
+    (_: DeviceDay, { scale }: Denomination) => scale,
+  ],
+  (dates, currency, scale): Formats => {
+    const numbers = new Intl.NumberFormat(LOCALE);
+    return {
+      ...dates,
+      money: moneyFormat({ currency, scale }, LOCALE),
+      scale,
+      number: (value) => numbers.format(Number(value)),
+      count: (value, noun) => `${numbers.format(value)} ${noun}${value === 1 ? '' : 's'}`,
+    };
+  },
+);
+
+export function useDateFormats(): DateFormats {
+  return datesFor(useDeviceDay());
+}
+
+/** Money in the active company's currency, and dates in the device's zone. */
+export function useFormats(): Formats {
+  return formatsFor(useDeviceDay(), useCompany());
+}

@@ -1,0 +1,61 @@
+import { useEffect, useMemo } from 'react';
+import { followConnection, online } from '@/api/connection';
+import { refreshCompany } from '@/api/refresh';
+import { deviceDay, followDeviceDay } from '@/device/deviceDay';
+import { inForeground } from '@/device/foreground';
+import { useObserved } from '@/lib/observable';
+import { serverSentChannel } from './serverSentChannel';
+
+const POLL_MS = 60_000;
+/** Short enough that a sale which just misses one refetch is still on screen within a second. */
+const BURST_GAP_MS = 850;
+
+/** Runs at once, then at most once per gap, and always once after the last call. */
+function throttled(run: () => void): { call(): void; cancel(): void } {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let calledMeanwhile = false;
+  function call(): void {
+    calledMeanwhile = timer !== undefined;
+    if (calledMeanwhile) return;
+    timer = setTimeout(() => {
+      timer = undefined;
+      if (calledMeanwhile) call();
+    }, BURST_GAP_MS);
+    run();
+  }
+  return { call, cancel: () => clearTimeout(timer) };
+}
+
+/** Keeps a company's data fresh while the app is in the foreground. Nothing runs in the background. */
+export function useLiveData(companyId: string): void {
+  const active = useObserved(inForeground);
+  const channel = useMemo(() => serverSentChannel(companyId), [companyId]);
+
+  useEffect(() => void channel.requestPermission().catch(() => false), [channel]);
+
+  useEffect(() => {
+    const refresh = (): void => void refreshCompany(companyId);
+    return inForeground.subscribe(() => inForeground.get() && refresh());
+  }, [companyId]);
+
+  useEffect(() => {
+    if (!active) return;
+    const refresh = (): void => void refreshCompany(companyId);
+    const onEvent = throttled(refresh);
+    const poll = setInterval(refresh, POLL_MS);
+    const stops = [
+      followDeviceDay(),
+      followConnection(),
+      deviceDay.subscribe(refresh),
+      online.subscribe(() => online.get() && refresh()),
+    ];
+    channel.subscribe(onEvent.call);
+
+    return () => {
+      channel.unsubscribe();
+      onEvent.cancel();
+      clearInterval(poll);
+      stops.forEach((stop) => stop());
+    };
+  }, [active, channel, companyId]);
+}

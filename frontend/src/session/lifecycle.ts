@@ -1,0 +1,74 @@
+import { SESSION_DAYS } from '@sales-dashboard/contract/protocol';
+import type { Tokens } from '@sales-dashboard/contract/routes/auth';
+import { speakFor, stopSpeaking } from '@/api/client';
+import { openOfflineCache } from '@/api/offlineCache';
+import { queryClient } from '@/api/queryClient';
+import { dismissToast } from '@/components/toast';
+import { inForeground } from '@/device/foreground';
+import { onAbort } from '@/lib/abort';
+import { watchOtherTabs } from '@/storage/otherTabs';
+import { wipeDevice } from '@/storage/wipe';
+import { grantLease, stopWriters, type Lease } from '@/storage/writers';
+import { sessionEnded, sessionStarted, store, type Session } from './store';
+import { contactRecorder, readStoredSession, saveSession } from './storedSession';
+
+let wiping: Promise<unknown> = Promise.resolve();
+
+function forgetSession(notice: string | null): void {
+  void stopWriters();
+  stopSpeaking();
+  store.dispatch(sessionEnded(notice));
+  queryClient.clear();
+  dismissToast();
+}
+
+/** The one way out, whether the user chose it or not. Memory is clean on return, and the device on resolve. */
+export async function signOut(notice: string | null = null): Promise<void> {
+  forgetSession(notice);
+  wiping = Promise.all([wiping, wipeDevice()]);
+  await wiping;
+}
+
+/** Resolves once no wipe is running, so that none can catch a new session's data. */
+export async function wipesFinished(): Promise<void> {
+  await wiping;
+}
+
+/** Brings a stored session into memory, with its cached figures ready for the first frame. */
+export async function openSession(lease: Lease, session: Session, tokens: Tokens): Promise<void> {
+  await openOfflineCache(lease, session.id);
+  if (lease.aborted) return;
+  speakFor({ id: session.id, tokens, lease, onContact: contactRecorder(lease), onRevoked: signOut });
+  store.dispatch(sessionStarted(session));
+
+  let saved = session;
+  const stopSaving = store.subscribe(() => {
+    const latest = store.getState().session;
+    if (latest && latest !== saved) saveSession(lease, (saved = latest)).catch(() => undefined);
+  });
+  onAbort([lease], stopSaving);
+}
+
+/** Makes memory agree with what is stored, which another tab or the passing of time may have changed. */
+async function followStoredSession(): Promise<void> {
+  await wipesFinished();
+  const before = store.getState();
+  const stored = await readStoredSession();
+  const { launched, session } = store.getState();
+  if (session?.id !== before.session?.id) return;
+
+  if (!stored) {
+    if (session || !launched) await signOut();
+  } else if (stored.lapsed) {
+    await signOut(`This device was signed out after ${SESSION_DAYS} days without reaching the server.`);
+  } else if (stored.session.id !== session?.id) {
+    if (session) forgetSession(null);
+    await openSession(grantLease(), stored.session, stored.tokens);
+  }
+}
+
+export function launch(): Promise<void> {
+  watchOtherTabs(() => void followStoredSession());
+  inForeground.subscribe(() => inForeground.get() && store.getState().session && void followStoredSession());
+  return followStoredSession();
+}

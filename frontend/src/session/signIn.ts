@@ -1,0 +1,43 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { ADMIN_REQUIRED } from '@sales-dashboard/contract/protocol';
+import type { RouteInput, RouteReply } from '@sales-dashboard/contract/routes/index';
+import { readJson, send } from '@/api/transport';
+import { saveTokens } from '@/storage/tokenStore';
+import { grantLease } from '@/storage/writers';
+import { openSession, signOut, wipesFinished } from './lifecycle';
+import type { Session } from './store';
+import { saveContact, saveSession } from './storedSession';
+
+/** Stores nothing unless the account administers a company. */
+export async function signIn(body: RouteInput<'POST /auth/sign-in'>['body']): Promise<void> {
+  const { user, memberships, accessToken, refreshToken } = await send(
+    'POST /auth/sign-in',
+    { body },
+    readJson<RouteReply<'POST /auth/sign-in'>>,
+  );
+  const companies = memberships
+    .filter(({ role }) => role === 'admin')
+    .map(({ companyId, role: _role, ...company }) => ({ id: companyId, ...company }));
+  const [first, second] = companies;
+  if (!first) throw new Error(ADMIN_REQUIRED);
+
+  const session: Session = {
+    id: nanoid(),
+    user,
+    companies,
+    activeCompanyId: second ? null : first.id,
+    appearance: 'system',
+  };
+  const tokens = { accessToken, refreshToken };
+  await wipesFinished();
+  const lease = grantLease();
+  try {
+    // The record goes last: without it, a launch treats the rest as left over.
+    await Promise.all([saveTokens(lease, session.id, tokens), saveContact(lease)]);
+    await saveSession(lease, session);
+  } catch {
+    await signOut();
+    throw new Error('This device would not store the sign-in. Check that it has free space.');
+  }
+  await openSession(lease, session, tokens);
+}

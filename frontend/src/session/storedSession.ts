@@ -1,0 +1,46 @@
+import { DAY, MINUTE } from '@sales-dashboard/contract/calendar';
+import { SESSION_DAYS } from '@sales-dashboard/contract/protocol';
+import type { Tokens } from '@sales-dashboard/contract/routes/auth';
+import { KEYS, readItem, writeItem } from '@/storage/deviceStore';
+import { seal, unseal } from '@/storage/sealed';
+import { readTokens } from '@/storage/tokenStore';
+import type { Lease } from '@/storage/writers';
+import type { Session } from './store';
+
+export interface StoredSession {
+  session: Session;
+  tokens: Tokens;
+  /** The device has not reached the server for as long as a session lasts. */
+  lapsed: boolean;
+}
+
+/** Null where the record or its tokens are missing, damaged or cannot be read. */
+export async function readStoredSession(): Promise<StoredSession | null> {
+  try {
+    const [record, lastContact] = await Promise.all([readItem(KEYS.session), readItem(KEYS.lastContact)]);
+    if (record === null) return null;
+    const session = unseal<Session>(record);
+    const tokens = await readTokens(session.id);
+    return tokens && { session, tokens, lapsed: !(Date.now() - Number(lastContact) < SESSION_DAYS * DAY) };
+  } catch {
+    return null;
+  }
+}
+
+export function saveSession(lease: Lease, session: Session): Promise<void> {
+  return writeItem(lease, KEYS.session, seal(session));
+}
+
+export function saveContact(lease: Lease): Promise<void> {
+  return writeItem(lease, KEYS.lastContact, String(Date.now()));
+}
+
+/** Gives a function to call on every reply. It stores the time at most once a minute. */
+export function contactRecorder(lease: Lease): () => void {
+  let savedAt = -Infinity;
+  return () => {
+    if (Math.abs(Date.now() - savedAt) < MINUTE) return;
+    savedAt = Date.now();
+    saveContact(lease).catch(() => undefined);
+  };
+}

@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileDetails, KeptFile } from './keptFile';
+import { writeUnder, type Lease } from './writers';
+
+const DOWNLOADS = 'downloads';
+/** Where expo-document-picker puts its copy of a picked file. */
+const PICKED = 'DocumentPicker';
+
+export function keepFile(
+  lease: Lease,
+  details: FileDetails,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<KeptFile | undefined> {
+  return writeUnder(lease, async () => {
+    const file = new File(Paths.cache, DOWNLOADS, details.name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    return { ...details, uri: file.uri };
+  });
+}
+
+export async function removeFiles(): Promise<void> {
+  for (const name of [DOWNLOADS, PICKED]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}

@@ -1,0 +1,49 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useAppState } from '@/session/hooks';
+import { paperTheme } from './paperTheme';
+import { COLUMN_WIDTH, PALETTES, WIDE_WINDOW, type Scheme } from './tokens';
+import { SchemeContext } from './usePalette';
+
+function navigationTheme(scheme: Scheme): typeof DefaultTheme {
+  const { accent, page, card, text, line, down } = PALETTES[scheme];
+  const colors = { primary: accent, background: page, card, text, border: line, notification: down };
+  return { ...(scheme === 'dark' ? DarkTheme : DefaultTheme), colors };
+}
+
+/** Gives the app its colours and, on a wide window, its centred column. */
+export function Themed({ children }: PropsWithChildren): ReactElement {
+  const chosen = useAppState(({ session }) => session?.appearance ?? 'system');
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+  const themes = useMemo(
+    () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
+    [scheme],
+  );
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const { inset, page } = PALETTES[scheme];
+
+  return (
+    <SchemeContext value={scheme}>
+      <PaperProvider theme={themes.paper}>
+        <NavigationTheme value={themes.navigation}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <View role="main" style={[styles.window, { backgroundColor: inset }]}>
+            <View style={[styles.column, { backgroundColor: page }, wide && styles.narrowed]}>
+              {children}
+            </View>
+          </View>
+        </NavigationTheme>
+      </PaperProvider>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%' },
+  narrowed: { maxWidth: COLUMN_WIDTH },
+});

@@ -1,0 +1,42 @@
+import { join } from 'node:path';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { launch, signOut } from '@/session/lifecycle';
+import { resetPhone } from './phone';
+import { withStandIn } from './standIn';
+
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 30_000) });
+
+export async function openApp() {
+  await launch();
+  // Not the router's `renderRouter`, which fakes the timers and Reanimated: the server runs in real time.
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location="/" />);
+}
+
+/** The whole app against the stand-in server, on a blank phone for each test. */
+export function withApp() {
+  const standIn = withStandIn();
+  // Replies arrive when they arrive, so React is not told to expect every update inside `act`.
+  beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+  afterEach(async () => {
+    await act(() => signOut());
+    resetPhone();
+  });
+
+  async function submitSignIn(email: string) {
+    fireEvent.changeText(await screen.findByTestId('sign-in-email'), email);
+    fireEvent.changeText(screen.getByTestId('sign-in-password'), standIn.password);
+    fireEvent.press(screen.getByTestId('sign-in-submit'));
+  }
+
+  /** Opens the app as the administrator of one company, and goes to `path`. */
+  async function signIn(email = 'owner@example.com', path = '/') {
+    await openApp();
+    await submitSignIn(email);
+    await screen.findByTestId('headline-total');
+    if (path !== '/') act(() => router.navigate(path));
+  }
+
+  return { standIn, submitSignIn, signIn };
+}
