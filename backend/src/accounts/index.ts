@@ -1,1 +1,3 @@
 export { accountsApi } from './routes';
+export { saveAccounts } from './saveAccounts';
+export { saveMovements } from './saveMovements';

@@ -1,3 +1,43 @@
-import type { Api } from '../http/route';
+import { readChanges } from '../db/changeFeed';
+import { route, type Api } from '../http/route';
+import { writeCompany } from '../ledger/companyWrite';
+import { deleteClient, editClient } from './editClient';
+import { clientsOf, findClient, listClients } from './readClients';
+import { saveClients } from './saveClients';
 
-export function clientsApi(_api: Api): void {}
+export function clientsApi(api: Api): void {
+  route(api, 'GET /clients', ({ database, company, query }) =>
+    listClients(database.query, company.id, query),
+  );
+
+  route(api, 'GET /clients/:id', ({ database, company, params }) =>
+    findClient(database.query, company.id, params.id),
+  );
+
+  route(api, 'POST /clients', ({ database, company, body }) =>
+    writeCompany(database, company.id, (write) => editClient(write, body)),
+  );
+
+  route(api, 'PUT /clients/:id', ({ database, company, params, body }) =>
+    writeCompany(database, company.id, async (write) => {
+      const { id } = await findClient(write.trx, company.id, params.id);
+      return editClient(write, { ...body, id });
+    }),
+  );
+
+  route(api, 'DELETE /clients/:id', ({ database, company, params }) =>
+    writeCompany(database, company.id, (write) => deleteClient(write, params.id)),
+  );
+
+  route(api, 'POST /back-office/clients', ({ database, company, body }) =>
+    writeCompany(database, company.id, async (write) => (await saveClients(write, body.clients)).outcome),
+  );
+
+  route(api, 'GET /back-office/clients/changes', ({ database, company, query }) =>
+    database.snapshot((trx) =>
+      readChanges(trx, company.id, 'clients', query.after, (ids) =>
+        clientsOf(trx, company.id).where('id', 'in', ids).execute(),
+      ),
+    ),
+  );
+}

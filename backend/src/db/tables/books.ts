@@ -7,8 +7,17 @@ export interface BooksTables {
     tax_id: string | null;
     email: string | null;
     phone: string | null;
-    /** Folded text that starts with the name, so it also gives the alphabetical order. */
+    /** The name, folded. It also gives the alphabetical order. */
     search: string;
+    /** The tax id, email and phone, folded. */
+    contact_search: string;
+  };
+  /** The latest change that the app made to each record, for the back office to collect. */
+  record_changes: {
+    company_id: string;
+    record_table: 'clients' | 'documents' | 'products';
+    record_id: string;
+    position: number;
   };
   accounts: RecordColumns & {
     type: 'bank' | 'cash';
@@ -16,6 +25,8 @@ export interface BooksTables {
     opening_balance: number;
     /** Income minus expenses, kept with each movement. */
     moved: Generated<number>;
+    /** The name, folded. */
+    search: string;
   };
   movements: RecordColumns & {
     account_id: string;
@@ -38,6 +49,8 @@ export interface BooksTables {
   };
   receivable_payments: RecordColumns & {
     receivable_id: string;
+    /** Always that of its receivable, so that a statement reads one index. */
+    client_id: string;
     amount: number;
     paid_at: number;
     user_id: string | null;

@@ -1,0 +1,27 @@
+import type { IncomingClient } from '@sales-dashboard/contract/routes/clients';
+import { foldForSearch } from '@sales-dashboard/contract/searchText';
+import { givenOrKept } from '../db/givenOrKept';
+import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import type { CompanyWrite } from '../ledger/companyWrite';
+
+export function saveClients(
+  write: CompanyWrite,
+  clients: readonly IncomingClient[],
+): Promise<Merged<Stored<'clients'>>> {
+  return mergeRecords(write, 'clients', clients, (client, stored) => {
+    const contact = {
+      tax_id: givenOrKept(client.taxId, stored?.tax_id),
+      email: givenOrKept(client.email, stored?.email),
+      phone: givenOrKept(client.phone, stored?.phone),
+    };
+    // A phone number is also found by its digits alone.
+    const searchable = [...Object.values(contact), contact.phone?.replace(/\D/g, '')];
+    return {
+      id: client.id,
+      name: client.name,
+      ...contact,
+      search: foldForSearch(client.name),
+      contact_search: foldForSearch(searchable.join(' ')),
+    };
+  });
+}

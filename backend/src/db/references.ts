@@ -1,0 +1,38 @@
+import type { Selectable } from 'kysely';
+import { invalid } from '../refusal';
+import type { Trx } from './database';
+import { inChunks } from './expressions';
+import type { Tables } from './tables';
+
+const NOUNS = { accounts: 'account', clients: 'client', products: 'product', receivables: 'receivable' };
+type Referable = keyof typeof NOUNS;
+
+const MAX_REPORTED = 100;
+
+/**
+ * Refuses the ids that name no record of this company; `fieldAt` gives the field that an id came in.
+ * Returns a look-up of the record for each of these ids.
+ */
+export async function requireKnown<Table extends Referable>(
+  { trx, company }: { trx: Trx; company: { id: string } },
+  table: Table,
+  ids: readonly string[],
+  fieldAt: (index: number) => string,
+): Promise<(id: string) => Selectable<Tables[Table]>> {
+  const known = new Map<string, unknown>();
+  for (const chunk of inChunks([...new Set(ids)])) {
+    const rows = await trx
+      .selectFrom(table as Referable)
+      .selectAll()
+      .where('company_id', '=', company.id)
+      .where('id', 'in', chunk)
+      .execute();
+    for (const row of rows) known.set(row.id, row);
+  }
+
+  const causes = ids.flatMap((id, index) =>
+    known.has(id) ? [] : [[fieldAt(index), `This company has no ${NOUNS[table]} "${id}"`] as const],
+  );
+  if (causes.length > 0) throw invalid(Object.fromEntries(causes.slice(0, MAX_REPORTED)));
+  return (id) => known.get(id) as Selectable<Tables[Table]>;
+}
