@@ -15,7 +15,7 @@ export function keepFile(
     const file = new File(Paths.cache, DOWNLOADS, details.name);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
-    return { ...details, uri: file.uri };
+    return { ...details, uri: file.uri, contentUri: file.contentUri };
   });
 }
 

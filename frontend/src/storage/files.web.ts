@@ -9,9 +9,10 @@ export function keepFile(
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<KeptFile | undefined> {
   return writeUnder(lease, async () => {
-    const uri = URL.createObjectURL(new Blob([bytes], { type: details.mimeType }));
+    const blob = new Blob([bytes], { type: details.mimeType });
+    const uri = URL.createObjectURL(blob);
     addresses.push(uri);
-    return { ...details, uri };
+    return { ...details, uri, blob };
   });
 }
 

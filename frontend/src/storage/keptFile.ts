@@ -1,8 +1,13 @@
-/** A downloaded file, which lasts until sign-out. */
-export interface KeptFile {
-  uri: string;
+export interface FileDetails {
   name: string;
   mimeType: string;
 }
 
-export type FileDetails = Omit<KeptFile, 'uri'>;
+/** A downloaded file, which lasts until sign-out. */
+export interface KeptFile extends FileDetails {
+  uri: string;
+  /** On Android, the address at which another app can be allowed to read it. */
+  contentUri?: string;
+  /** In a browser, its contents. */
+  blob?: Blob;
+}

@@ -1,0 +1,66 @@
+import type { Zone } from '@sales-dashboard/contract/calendar';
+import { MAX_ROWS, type FileFormat } from '@sales-dashboard/contract/files';
+import type { Denomination } from '@sales-dashboard/contract/money';
+import { Refusal } from '../refusal';
+
+/**
+ * Values are given as they are stored:
+ * - `amount`: minor units.
+ * - `quantity` and `percent`: thousandths, so 9.975% is 9975.
+ * - `date`: a calendar date, or an instant, which is shown as its date in the table's zone.
+ * - `dateTime`: an instant.
+ */
+export type Kind = 'text' | 'count' | 'amount' | 'quantity' | 'percent' | 'date' | 'dateTime';
+
+/** Null leaves the cell empty. */
+export type Cell = string | number | bigint | null;
+export type Row = readonly Cell[];
+
+export interface Column {
+  title: string;
+  /** Text, unless it says otherwise. */
+  kind?: Kind;
+}
+
+/** A value with its label. One whose value is null is left out. */
+export interface Fact extends Column {
+  value: Cell;
+}
+
+/** What a file holds, whichever format it is written in. */
+export interface Table {
+  title: string;
+  company: Denomination & { name: string };
+  zone: Zone;
+  /** How a PDF writes numbers. A spreadsheet follows the settings of whoever opens it. */
+  locale?: string;
+  facts: readonly Fact[];
+  columns: readonly Column[];
+  /** In batches of any size. */
+  rows: Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
+  /** Asked for once the rows have been read. The last is printed in bold. */
+  totals(): readonly Fact[];
+  notes?: readonly string[];
+}
+
+/** Told how much of the file has been written, in rows. */
+export type Progress = (rows: number) => void;
+
+export function isNumeric({ kind }: Column): boolean {
+  return kind === 'count' || kind === 'amount' || kind === 'quantity' || kind === 'percent';
+}
+
+export function stated(facts: readonly Fact[]): Fact[] {
+  return facts.filter(({ value }) => value !== null);
+}
+
+/** `instead` says how to ask for fewer rows. */
+export function refuseIfTooLarge(rows: number, format: FileFormat, instead = 'a shorter range'): void {
+  if (rows <= MAX_ROWS[format]) return;
+  const limit = MAX_ROWS[format].toLocaleString('en');
+  const cause =
+    format === 'pdf'
+      ? `Too large for a PDF, which holds ${limit} rows. Choose Excel${instead && ` or ${instead}`}.`
+      : `Too large for Excel, which holds ${limit} rows.${instead && ` Choose ${instead}.`}`;
+  throw new Refusal(422, { code: 'too_large', message: cause, fields: { format: cause } });
+}

@@ -1,0 +1,2 @@
+export { useFile } from './useFile';
+export { ViewerScreen } from './ViewerScreen';

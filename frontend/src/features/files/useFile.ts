@@ -1,0 +1,19 @@
+import type { RouteName } from '@sales-dashboard/contract/routes/index';
+import { useAction, type Action } from '@/api/useWrite';
+import { useCompany } from '@/session/hooks';
+import { download, type FileInput } from './download';
+import { saveFile, shareFile } from './handOver';
+import { useUnmountSignal } from './useUnmountSignal';
+import { viewFile } from './viewFile';
+
+const USES = { share: shareFile, save: saveFile, view: viewFile };
+export type FileUse = keyof typeof USES;
+
+/** Downloads a route's file and then shares, saves or shows it. Leaving the screen cancels it. */
+export function useFile<Name extends RouteName>(name: Name, use: FileUse): Action<FileInput<Name>> {
+  const companyId = useCompany().id;
+  const unmountSignal = useUnmountSignal();
+  return useAction(async (input: FileInput<Name>) =>
+    USES[use](await download(name, { ...input, companyId, signal: unmountSignal() })),
+  );
+}
