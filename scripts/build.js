@@ -1,35 +1,13 @@
-// Builds the server and the web app into dist/. Name one, "server" or "web", to build only that.
-import { execFileSync } from 'node:child_process';
-import { readFileSync, rmSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+// Builds what is out of date into dist/: the server and the web app, or those named (server, web, phones).
+import { existsSync } from 'node:fs';
+import { build } from './lib/build.js';
+import { install } from './lib/install.js';
+import { main } from './lib/processes.js';
+import { fromRoot } from './lib/root.js';
 
-const fromRoot = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
-
-const manifest = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8'));
-
-const TARGETS = {
-  async server() {
-    rmSync(fromRoot('dist/server'), { recursive: true, force: true });
-    await build({
-      entryPoints: [fromRoot('backend/src/cli/main.ts')],
-      outdir: fromRoot('dist/server'),
-      external: Object.keys(manifest.dependencies),
-      bundle: true,
-      splitting: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20',
-    });
-  },
-  web() {
-    execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', fromRoot('dist/web')], {
-      cwd: fromRoot('frontend'),
-      stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
-    });
-  },
-};
-
-for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(TARGETS))
-  await TARGETS[name]();
+await main(async (names) => {
+  // npm also runs this after an install, so that a package installed from git holds its build.
+  if (process.env.SKIP_BUILD) return;
+  if (!existsSync(fromRoot('node_modules'))) await install();
+  if ((await build(names.length > 0 ? names : undefined)) === 0) console.error('The build is up to date.');
+});

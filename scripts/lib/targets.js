@@ -1,0 +1,79 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { filesAt } from './fingerprint.js';
+import { runQuietly, tool } from './processes.js';
+import { fromRoot, readJson } from './root.js';
+
+const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts/lib/targets.js', 'contract/src'];
+
+const APP = {
+  sources: [
+    ...SHARED_SOURCES,
+    ...['app', 'src', 'assets', 'public'].map((folder) => `frontend/${folder}`),
+    ...readdirSync(fromRoot('frontend'), { withFileTypes: true })
+      // Expo writes expo-env.d.ts, which holds only types.
+      .filter((entry) => entry.isFile() && entry.name !== 'expo-env.d.ts')
+      .map((entry) => `frontend/${entry.name}`),
+  ],
+  settings: Object.fromEntries(Object.entries(process.env).filter(([name]) => /^EXPO_PUBLIC_/.test(name))),
+};
+
+function exportApp(folder, flags) {
+  return runQuietly([...tool('expo'), 'export', '--output-dir', folder, ...flags], {
+    cwd: fromRoot('frontend'),
+    env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+  });
+}
+
+/** The server sends these copies to browsers that accept them. */
+async function writeCompressedCopies(file) {
+  const content = await readFile(file);
+  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, brotliOptions));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }));
+}
+
+/** Each is built into dist/<its name>. */
+export const TARGETS = {
+  server: {
+    label: 'the server',
+    sources: [...SHARED_SOURCES, 'tsconfig.json', 'backend/src'],
+    async build(folder) {
+      const esbuild = await import('esbuild');
+      await esbuild.build({
+        absWorkingDir: fromRoot(),
+        entryPoints: { main: 'backend/src/cli/main.ts' },
+        outdir: folder,
+        external: Object.keys(readJson(fromRoot('package.json')).dependencies),
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+      });
+    },
+  },
+  web: {
+    label: 'the web app',
+    ...APP,
+    async build(folder) {
+      await exportApp(folder, ['--platform', 'web']);
+      rmSync(join(folder, 'metadata.json'));
+      const compressible = filesAt(folder).filter((file) => /\.(js|css|html|json|svg|ttf|ico)$/.test(file));
+      await Promise.all(compressible.map(writeCompressedCopies));
+    },
+  },
+  phones: {
+    label: 'the iOS and Android bundles',
+    ...APP,
+    build: (folder) =>
+      exportApp(folder, [
+        ...['--platform', 'ios', '--platform', 'android'],
+        // Hermes ships no bytecode compiler for Linux on Arm.
+        ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
+      ]),
+  },
+};
