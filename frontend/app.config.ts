@@ -1,17 +1,91 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const { APP_ID, EXPO_PUBLIC_API_URL, SENTRY_AUTH_TOKEN, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } =
+  process.env;
+
+const appId = APP_ID || 'app.salesdashboard';
+const BRAND = '#1C4030';
+
+/** Libraries declare these for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+/** The plugin uploads source maps, and fails the build where it cannot. */
+const sentryPlugin: ExpoConfig['plugins'] =
+  SENTRY_AUTH_TOKEN && SENTRY_ORG && SENTRY_PROJECT
+    ? [
+        [
+          '@sentry/react-native/expo',
+          { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: SENTRY_URL || undefined },
+        ],
+      ]
+    : [];
+
+/** Notifications are shown by the app itself, so it needs no entitlement to Apple's push service. */
+const withoutRemotePush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 const config: ExpoConfig = {
   name: 'Sales Dashboard',
   slug: 'sales-dashboard',
   scheme: 'salesdashboard',
-  version: '1.0.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.salesdashboard', supportsTablet: true },
-  android: { package: 'app.salesdashboard', allowBackup: false },
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router', 'expo-secure-store', 'expo-localization'],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "Reaches your company's server when it is on the same network.",
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F6F7F5',
+        dark: { image: './assets/splash.png', backgroundColor: '#0E1210' },
+      },
+    ],
+    // Android cannot limit plain HTTP to the local network, so the app checks its address itself.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: /^http:/i.test(EXPO_PUBLIC_API_URL ?? '') } },
+    ],
+    ...sentryPlugin,
+  ],
   experiments: { typedRoutes: true },
 };
 
-export default config;
+export default withoutRemotePush(config);
