@@ -40,6 +40,7 @@ export async function administeredCompany(
     .where('sessions.id', '=', session.id)
     .where('company_id', '=', companyId)
     .where('active', '=', 1)
+    .where('confirmed', '=', 1)
     .executeTakeFirstOrThrow(() => notAdmin());
   if (role !== 'admin') throw notAdmin(role);
   return company;

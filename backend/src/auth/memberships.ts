@@ -12,6 +12,7 @@ export function activeMemberships(query: Queries, userId: string): Promise<Activ
     .select(['id', 'name', 'currency', 'timezone', 'scale', 'role', 'display_name as displayName'])
     .where('user_id', '=', userId)
     .where('active', '=', 1)
+    .where('confirmed', '=', 1)
     .orderBy('joined_at')
     .orderBy('id')
     .execute();

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { checked } from '../checks';
 import type { Database } from '../db/database';
 import { writeCompany } from '../ledger/companyWrite';
-import { invalid } from '../refusal';
+import { invalid, notFound } from '../refusal';
 import { hashPassword } from './passwords';
-import { addMember, setPassword } from './users';
+import { addMember, replacePassword, type Enrolled } from './users';
 
 // What whoever runs the server may do to accounts, from its command line.
 
@@ -15,22 +15,32 @@ export async function enrolUser(
   database: Database,
   companyId: string,
   details: Partial<Record<keyof typeof enrolment.shape, string>>,
-): Promise<{ email: string; userId: string; keptPassword: boolean }> {
+): Promise<Enrolled & { email: string }> {
   const { name, password, ...user } = checked(enrolment, details);
   const passwordHash = password === undefined ? null : await hashPassword(password);
   return writeCompany(database, companyId, async (write) => {
     const added = await addMember(write, { ...user, displayName: name, passwordHash });
-    if (user.role === 'admin' && !passwordHash && !added.keptPassword) {
-      throw invalid({ password: 'A new administrator needs one: add --password-stdin' });
+    if (user.role === 'admin' && !added.confirmed) {
+      throw invalid({
+        password: 'An administrator needs one that was set with this command: add --password-stdin',
+      });
     }
     return { email: user.email, ...added };
   });
 }
 
 export async function resetPassword(
-  { query }: Database,
+  database: Database,
   details: { email: string; password: string },
 ): Promise<void> {
   const reset = checked(z.object({ email, password: newPassword }), details);
-  await setPassword(query, reset.email, reset.password);
+  const password_hash = await hashPassword(reset.password);
+  await database.query.transaction().execute(async (trx) => {
+    const { id } = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', reset.email)
+      .executeTakeFirstOrThrow(() => notFound(`User ${reset.email}`));
+    await replacePassword({ database, trx }, id, { password_hash, vouched: 1 });
+  });
 }

@@ -4,7 +4,7 @@ import { endSessionOf, refreshSession } from './sessions';
 import { signIn } from './signIn';
 
 /** Anyone may call these, so they read little. */
-const SMALL_BODY = { bodyLimit: 4096 };
+export const SMALL_BODY = { bodyLimit: 4096 };
 
 export function authApi(api: Api): void {
   route(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@sales-dashboard/contract/calendar';
 import { SESSION_DAYS } from '@sales-dashboard/contract/protocol';
 import type { Tokens } from '@sales-dashboard/contract/routes/auth';
-import type { Queries, Trx } from '../db/database';
+import type { Database, Queries, Trx } from '../db/database';
 import { Refusal } from '../refusal';
 import { activeMemberships } from './memberships';
 import { notAdmin, sessionEnded } from './refusals';
@@ -97,6 +97,12 @@ export async function endSessionOf(query: Queries, accessToken: string): Promise
   await query.deleteFrom('sessions').where('id', 'in', owner).execute();
 }
 
-export async function endOtherSessions(query: Queries, userId: string, keptSessionId = ''): Promise<void> {
-  await query.deleteFrom('sessions').where('user_id', '=', userId).where('id', '!=', keptSessionId).execute();
+/** Their event streams are made to look again, and so close. No other phone hears of it. */
+export async function endOtherSessions(
+  { database, trx }: { database: Database; trx: Trx },
+  userId: string,
+  keptSessionId = '',
+): Promise<void> {
+  await trx.deleteFrom('sessions').where('user_id', '=', userId).where('id', '!=', keptSessionId).execute();
+  for (const { id } of await activeMemberships(trx, userId)) await database.announce(trx, id);
 }

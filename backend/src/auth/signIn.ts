@@ -15,16 +15,24 @@ function wrongCredentials(): Refusal {
 }
 
 /** Failures count against the caller's address, so a stranger elsewhere cannot lock an account. */
+export function limitPasswordGuesses<T>(
+  query: Queries,
+  { email, address }: { email: string; address: string },
+  guess: () => Promise<T>,
+): Promise<T> {
+  const allowances = {
+    [`sign-in ${address} ${email}`]: FAILURES_PER_ACCOUNT,
+    [`sign-in ${address}`]: FAILURES_PER_ADDRESS,
+  };
+  return limitGuesses(query, allowances, guess);
+}
+
 export async function signIn(
   query: Queries,
   { email, password }: { email: string; password: string },
   address: string,
 ): Promise<RouteReply<'POST /auth/sign-in'>> {
-  const allowances = {
-    [`sign-in ${address} ${email}`]: FAILURES_PER_ACCOUNT,
-    [`sign-in ${address}`]: FAILURES_PER_ADDRESS,
-  };
-  const user = await limitGuesses(query, allowances, async () => {
+  const user = await limitPasswordGuesses(query, { email, address }, async () => {
     const found = await query.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
     if (!(await passwordMatches(password, found?.password_hash)) || !found) throw wrongCredentials();
     return found;

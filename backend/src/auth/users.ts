@@ -1,59 +1,81 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@sales-dashboard/contract/fields';
-import type { Queries } from '../db/database';
+import { foldForSearch } from '@sales-dashboard/contract/searchText';
+import type { Selectable } from 'kysely';
+import type { Trx } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { CompanyWrite } from '../ledger/companyWrite';
-import { notFound } from '../refusal';
-import { hashPassword } from './passwords';
 import { endOtherSessions } from './sessions';
+
+export const NO_INVITATION = { invitation_hash: null, invitation_expires_at: null };
+
+export function namedAs(displayName: string): { display_name: string; search: string } {
+  return { display_name: displayName, search: foldForSearch(displayName) };
+}
+
+/** The account with this email, made with no password if there is none, and locked until the commit. */
+export function lockAccount(trx: Trx, email: string): Promise<Selectable<Tables['users']>> {
+  return trx
+    .insertInto('users')
+    .values({ id: randomUUID(), email })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Also ends the user's sessions, except the one named. */
+export async function replacePassword(
+  write: Pick<CompanyWrite, 'database' | 'trx'>,
+  userId: string,
+  password: { password_hash: string; vouched?: 1 },
+  keptSessionId?: string,
+): Promise<void> {
+  await write.trx.updateTable('users').set(password).where('id', '=', userId).execute();
+  await endOtherSessions(write, userId, keptSessionId);
+}
 
 export interface NewMember {
   email: string;
   displayName: string;
   role: Role;
-  /** Used only if the account has no password yet. */
+  /** Used unless the operator has given the account a password before. */
   passwordHash: string | null;
 }
 
-/** Gives an account, new or not, this role in the company. */
-export async function addMember(
-  { trx, company }: CompanyWrite,
-  { email, displayName, role, passwordHash }: NewMember,
-): Promise<{ userId: string; keptPassword: boolean }> {
-  const user = await trx
-    .insertInto('users')
-    .values({ id: randomUUID(), email, password_hash: passwordHash })
-    .onConflict((conflict) =>
-      conflict.column('email').doUpdateSet(({ fn }) => ({
-        password_hash: fn.coalesce('users.password_hash', 'excluded.password_hash'),
-      })),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
-
-  const standing = { display_name: displayName, role, active: 1 } as const;
-  await trx
-    .insertInto('memberships')
-    .values({ user_id: user.id, company_id: company.id, joined_at: Date.now(), ...standing })
-    .onConflict((conflict) => conflict.columns(['user_id', 'company_id']).doUpdateSet(standing))
-    .execute();
-  return { userId: user.id, keptPassword: user.password_hash !== passwordHash };
+export interface Enrolled {
+  userId: string;
+  confirmed: boolean;
+  earlierPassword: 'kept' | 'replaced' | null;
 }
 
-/** Also ends the user's sessions, except the one named. */
-export async function setPassword(
-  query: Queries,
-  email: string,
-  password: string,
-  keptSessionId?: string,
-): Promise<void> {
-  const password_hash = await hashPassword(password);
-  await query.transaction().execute(async (trx) => {
-    const user = await trx
-      .updateTable('users')
-      .set({ password_hash })
-      .where('email', '=', email)
-      .returning('id')
-      .executeTakeFirstOrThrow(() => notFound(`User ${email}`));
-    await endOtherSessions(trx, user.id, keptSessionId);
-  });
+/**
+ * The operator gives an account, new or not, this role in the company. A password that came from an
+ * invitation does not open the company: another company's administrator may have chosen it.
+ */
+export async function addMember(
+  write: CompanyWrite,
+  { email, displayName, role, passwordHash }: NewMember,
+): Promise<Enrolled> {
+  const account = await lockAccount(write.trx, email);
+  const setsPassword = passwordHash !== null && !account.vouched;
+  if (setsPassword) await replacePassword(write, account.id, { password_hash: passwordHash, vouched: 1 });
+
+  const standing = {
+    ...namedAs(displayName),
+    ...NO_INVITATION,
+    ...((setsPassword || account.vouched === 1) && { confirmed: 1 as const }),
+    role,
+    active: 1 as const,
+  };
+  const { confirmed } = await write.trx
+    .insertInto('memberships')
+    .values({ user_id: account.id, company_id: write.company.id, joined_at: Date.now(), ...standing })
+    .onConflict((conflict) => conflict.columns(['user_id', 'company_id']).doUpdateSet(standing))
+    .returning('confirmed')
+    .executeTakeFirstOrThrow();
+  return {
+    userId: account.id,
+    confirmed: confirmed === 1,
+    earlierPassword: account.password_hash === null ? null : setsPassword ? 'replaced' : 'kept',
+  };
 }

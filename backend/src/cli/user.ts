@@ -7,6 +7,11 @@ async function passwordFromStdin(): Promise<string> {
   return (await text(process.stdin)).replace(/\r?\n$/, '');
 }
 
+const EARLIER_PASSWORD = {
+  kept: 'The account already had a password, which was kept.',
+  replaced: 'Its password came from an invitation, so it was replaced and its devices were signed out.',
+};
+
 interface AddOptions {
   email: string;
   name: string;
@@ -25,14 +30,14 @@ export function userCommands(program: Command): void {
     .requiredOption('--name <name>', 'the name shown in the app')
     .requiredOption('--company <id>', "the company's id")
     .requiredOption('--role <role>', 'admin or staff; only administrators can use the app')
-    .option('--password-stdin', 'read the password from standard input; an existing one is kept')
+    .option('--password-stdin', 'read the password from standard input; one set here earlier is kept')
     .action(async ({ passwordStdin, company, ...details }: AddOptions) => {
       const password = passwordStdin ? await passwordFromStdin() : undefined;
       await withDatabase(async (database) => {
         const { enrolUser } = await import('../auth');
-        const { email, keptPassword } = await enrolUser(database, company, { ...details, password });
+        const { email, earlierPassword } = await enrolUser(database, company, { ...details, password });
         console.log(`${email} is now ${details.role} in ${company}.`);
-        if (password && keptPassword) console.log('The account already had a password, which was kept.');
+        if (password && earlierPassword) console.log(EARLIER_PASSWORD[earlierPassword]);
       });
     });
 

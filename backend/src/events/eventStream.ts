@@ -3,6 +3,8 @@ import { STREAM_HEARTBEAT_MS, type PushEvent } from '@sales-dashboard/contract/p
 import { administeredCompany } from '../auth';
 import type { Database } from '../db/database';
 import type { Callers } from '../http/route';
+import { eventsBetween } from '../notifications';
+import { notePresence } from '../team';
 
 const DATA_CHANGED: PushEvent = { kind: 'data_changed', title: '', body: '' };
 
@@ -14,6 +16,8 @@ export class EventStream {
   readonly output = new PassThrough();
   private checking = false;
   private checkAgain = false;
+  /** Notifications up to this version are old news. A fresh connection is told of no earlier ones. */
+  private notifiedUpTo: number;
 
   /** `version` is the last that the phone has seen; null sends it one event at once. */
   constructor(
@@ -21,12 +25,15 @@ export class EventStream {
     readonly caller: Callers['admin'],
     private version: number | null,
   ) {
+    this.notifiedUpTo = version ?? caller.company.version;
     const heartbeat = setInterval(() => {
       this.send(':\n\n');
+      this.showPresence();
       void this.check();
     }, STREAM_HEARTBEAT_MS);
     this.output.once('close', () => clearInterval(heartbeat));
     this.send(OPENING);
+    this.showPresence();
   }
 
   /** Sends what is new. Calls made meanwhile become one more pass, so the last change is never missed. */
@@ -51,8 +58,17 @@ export class EventStream {
     const { session, company } = this.caller;
     const { version } = await administeredCompany(this.database.query, session, company.id);
     if (version === this.version) return;
-    this.version = version;
-    this.send(`id: ${version}\ndata: ${JSON.stringify(DATA_CHANGED)}\n\n`);
+    const raised = await eventsBetween(this.database.query, company.id, this.notifiedUpTo, version);
+    this.version = this.notifiedUpTo = version;
+    for (const { version: id, event } of [...raised, { version, event: DATA_CHANGED }]) {
+      this.send(`id: ${id}\ndata: ${JSON.stringify(event)}\n\n`);
+    }
+  }
+
+  private showPresence(): void {
+    const { session, company } = this.caller;
+    // The next heartbeat tries again. A stream is worth keeping even while nothing can be written.
+    notePresence(this.database.query, company.id, session.userId).catch(() => undefined);
   }
 
   private send(text: string): void {

@@ -1,1 +1,6 @@
+export { requestCode } from './codes';
+export { eventsBetween } from './inbox';
+export { noteLargeSales } from './largeSales';
+export { noteLowStock } from './lowStock';
+export { noteOverdue } from './overdue';
 export { notificationsApi } from './routes';

@@ -3,11 +3,16 @@ import { route, type Api } from '../http/route';
 import { writeCompany } from '../ledger/companyWrite';
 import { receivedIn, salesSummaryOf } from '../ledger/figures';
 import { totalsFor } from '../ledger/readTotals';
+import { noteLargeSales } from '../notifications';
 import { saveSales } from './saveSales';
 
 export function salesApi(api: Api): void {
   route(api, 'POST /sales', ({ database, company, body }) =>
-    writeCompany(database, company.id, async (write) => (await saveSales(write, body.sales)).outcome),
+    writeCompany(database, company.id, async (write) => {
+      const { changes, outcome } = await saveSales(write, body.sales);
+      await noteLargeSales(write, changes);
+      return outcome;
+    }),
   );
 
   route(api, 'GET /sales/summary', async ({ database, company, query }) => {

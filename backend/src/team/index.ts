@@ -1,1 +1,2 @@
+export { notePresence } from './presence';
 export { teamApi } from './routes';

@@ -1,3 +1,41 @@
-import type { Api } from '../http/route';
+import { SMALL_BODY } from '../auth';
+import { route, type Api } from '../http/route';
+import { writeCompany } from '../ledger/companyWrite';
+import { addToTeam, changeMember } from './changes';
+import { acceptInvitation, invite } from './invitations';
+import { findMember, listMembers } from './members';
+import { notePresence } from './presence';
 
-export function teamApi(_api: Api): void {}
+export function teamApi(api: Api): void {
+  route(api, 'GET /team', (call) => listMembers(call.database.query, call, call.query));
+  route(api, 'GET /team/:id', (call) => findMember(call.database.query, call, call.params.id));
+
+  route(api, 'POST /team', ({ database, company, body }) =>
+    writeCompany(database, company.id, async (write) =>
+      findMember(write.trx, write, await addToTeam(write, body)),
+    ),
+  );
+  route(api, 'PATCH /team/:id', ({ database, company, session, params, body }) =>
+    writeCompany(database, company.id, async (write) => {
+      await changeMember(write, params.id, body);
+      return findMember(write.trx, { company, session }, params.id);
+    }),
+  );
+
+  route(api, 'POST /team/:id/invitation', ({ database, company, params }) =>
+    writeCompany(database, company.id, (write) => invite(write, params.id)),
+  );
+  route(
+    api,
+    'POST /invitations/accept',
+    ({ database, body, request }) => acceptInvitation(database, body, request.ip),
+    SMALL_BODY,
+  );
+
+  route(api, 'GET /back-office/team', (call) => listMembers(call.database.query, call, call.query));
+  route(api, 'POST /back-office/heartbeat', async ({ database, company, body }) => {
+    const { active, role } = await findMember(database.query, { company }, body.userId);
+    await notePresence(database.query, company.id, body.userId);
+    return { active, role };
+  });
+}

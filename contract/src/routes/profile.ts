@@ -1,3 +1,37 @@
+import { z } from 'zod';
+import { amountOut, decimal, newPassword, nonNegativeDecimal } from '../fields';
+import { credentials } from './auth';
 import type { RouteTable } from './define';
 
-export const profileRoutes = {} as const satisfies RouteTable;
+export const passwordChange = z.object({ currentPassword: credentials.shape.password, newPassword });
+
+export const companySettings = z.object({
+  taxRate: nonNegativeDecimal
+    .refine((rate) => Number(rate) <= 100, 'Must be 100 or less')
+    .describe('The percentage that a new document line starts with'),
+  largeSale: decimal
+    .refine((amount) => Number(amount) > 0, 'Must be more than 0')
+    .nullable()
+    .describe('A sale of at least this much raises a notification. Null raises none'),
+});
+
+const savedSettings = z.object({ taxRate: z.string(), largeSale: amountOut.nullable() });
+export type CompanySettings = z.infer<typeof savedSettings>;
+
+export const profileRoutes = {
+  'POST /profile/password': {
+    summary: "Changes the caller's password and ends their other sessions",
+    access: 'session',
+    body: passwordChange,
+  },
+  'POST /profile/sign-out-others': {
+    summary: "Ends the caller's other sessions",
+    access: 'session',
+  },
+  'GET /company/settings': { summary: "The company's settings", reply: savedSettings },
+  'PUT /company/settings': {
+    summary: "Replaces the company's settings",
+    body: companySettings,
+    reply: savedSettings,
+  },
+} as const satisfies RouteTable;

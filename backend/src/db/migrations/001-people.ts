@@ -27,6 +27,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', primary)
     .addColumn('email', 'text', (column) => column.notNull().unique())
     .addColumn('password_hash', 'text')
+    .addColumn('vouched', 'integer', startsAtZero)
     .execute();
 
   await db.schema
@@ -34,13 +35,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('user_id', 'text', belongsTo('users.id'))
     .addColumn('company_id', 'text', belongsTo('companies.id'))
     .addColumn('display_name', 'text', required)
+    .addColumn('search', 'text', required)
     .addColumn('role', 'text', required)
     .addColumn('active', 'integer', required)
     .addColumn('joined_at', 'bigint', required)
+    .addColumn('confirmed', 'integer', startsAtZero)
+    .addColumn('invitation_hash', 'text')
+    .addColumn('invitation_expires_at', 'bigint')
     .addColumn('last_seen_at', 'bigint')
+    .addColumn('read_version', 'bigint', startsAtZero)
     .addPrimaryKeyConstraint('memberships_key', ['user_id', 'company_id'])
     .execute();
-  await addIndex(db, 'memberships', 'company', ['company_id']);
+  await addIndex(db, 'memberships', 'name', ['company_id', 'search', 'user_id']);
 
   await db.schema
     .createTable('sessions')

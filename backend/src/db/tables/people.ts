@@ -17,16 +17,30 @@ export interface PeopleTables {
     large_sale: number | null;
   };
   company_keys: { hash: string; id: string; company_id: string; created_at: number };
-  users: { id: string; email: string; password_hash: string | null };
+  users: {
+    id: string;
+    email: string;
+    password_hash: string | null;
+    /** The operator set its password. One set through an invitation may be known only to whoever invited. */
+    vouched: Generated<Flag>;
+  };
   /** The name is kept here so that one company cannot read or change what another calls someone. */
   memberships: {
     user_id: string;
     company_id: string;
     display_name: string;
+    /** The name, folded, for search and order. */
+    search: string;
     role: Role;
     active: Flag;
     joined_at: number;
+    /** Whoever has the account's password is who this company meant. Until then it opens nothing. */
+    confirmed: Generated<Flag>;
+    invitation_hash: string | null;
+    invitation_expires_at: number | null;
     last_seen_at: number | null;
+    /** The user has read the notifications up to this version of the company. */
+    read_version: Generated<number>;
   };
   sessions: { id: string; user_id: string; expires_at: number };
   session_tokens: {

@@ -1,0 +1,39 @@
+import { QUANTITY_SCALE, toShortDecimal } from '@sales-dashboard/contract/money';
+import type { Change, Stored } from '../db/merge';
+import type { CompanyWrite } from '../ledger/companyWrite';
+import { countText, MOST_TOLD_SINGLY, notify, type Notice } from './notify';
+
+type Product = Pick<Stored<'products'>, 'id' | 'name' | 'stock' | 'min_stock'>;
+
+function isLow({ stock, min_stock }: Product): boolean {
+  return stock <= min_stock;
+}
+
+function singly({ id, name, stock, min_stock }: Product): Notice {
+  const [left, minimum] = [stock, min_stock].map((quantity) => toShortDecimal(quantity, QUANTITY_SCALE));
+  return {
+    title: `${stock > 0 ? 'Low stock' : 'Out of stock'}: ${name}`,
+    body: `${left} left. The minimum is ${minimum}.`,
+    subject_id: id,
+  };
+}
+
+function together(products: readonly Product[]): Notice {
+  const named = products.slice(0, 2).map(({ name }) => name);
+  return {
+    title: `${countText(products.length)} products are low on stock`,
+    body: `${named.join(', ')} and ${countText(products.length - named.length)} more.`,
+  };
+}
+
+/** Stock must fall: a product that arrives low, as when a catalog is loaded, or stays low raises nothing. */
+export async function noteLowStock(write: CompanyWrite, changes: readonly Change<Product>[]): Promise<void> {
+  const fallen = changes.flatMap(({ before, after }) =>
+    before && !isLow(before) && isLow(after) ? [after] : [],
+  );
+  await notify(
+    write,
+    'stock_low',
+    fallen.length > MOST_TOLD_SINGLY ? [together(fallen)] : fallen.map(singly),
+  );
+}

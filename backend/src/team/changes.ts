@@ -1,0 +1,59 @@
+import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
+import { lockAccount, namedAs, NO_INVITATION } from '../auth';
+import type { CompanyWrite } from '../ledger/companyWrite';
+import { conflict, invalid } from '../refusal';
+import { findMember } from './members';
+
+/**
+ * Gives the user's id. The membership starts unconfirmed whether or not the email has an account, so
+ * adding someone neither opens anything to that account nor shows that it exists.
+ */
+export async function addToTeam(
+  { trx, company }: CompanyWrite,
+  { email, displayName, role }: CheckedInput<'POST /team'>['body'],
+): Promise<string> {
+  const { id } = await lockAccount(trx, email);
+  await trx
+    .insertInto('memberships')
+    .values({
+      user_id: id,
+      company_id: company.id,
+      role,
+      active: 1,
+      joined_at: Date.now(),
+      ...namedAs(displayName),
+    })
+    .onConflict((existing) => existing.columns(['user_id', 'company_id']).doNothing())
+    .returning('user_id')
+    .executeTakeFirstOrThrow(() => invalid({ email: 'Someone on the team already has this email' }));
+  return id;
+}
+
+/** The company is locked, so of two administrators who remove each other at once, one stays. */
+export async function changeMember(
+  write: CompanyWrite,
+  userId: string,
+  change: CheckedInput<'PATCH /team/:id'>['body'],
+): Promise<void> {
+  const { trx, company } = write;
+  const { displayName, role, active } = { ...(await findMember(trx, write, userId)), ...change };
+  const administers = active && role === 'admin';
+  await trx
+    .updateTable('memberships')
+    .set({ ...namedAs(displayName), role, active: active ? 1 : 0, ...(!administers && NO_INVITATION) })
+    .where('company_id', '=', company.id)
+    .where('user_id', '=', userId)
+    .execute();
+
+  await trx
+    .selectFrom('memberships')
+    .select('user_id')
+    .where('company_id', '=', company.id)
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .where('confirmed', '=', 1)
+    .limit(1)
+    .executeTakeFirstOrThrow(() =>
+      conflict('This is the last administrator who can sign in. Add another one first.'),
+    );
+}

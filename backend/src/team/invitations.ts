@@ -1,0 +1,93 @@
+import { randomInt } from 'node:crypto';
+import { DAY, toIso } from '@sales-dashboard/contract/calendar';
+import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
+import type { Invitation } from '@sales-dashboard/contract/routes/team';
+import {
+  hashPassword,
+  hashSecret,
+  limitPasswordGuesses,
+  lockAccount,
+  NO_INVITATION,
+  passwordMatches,
+  replacePassword,
+} from '../auth';
+import type { Database, Queries } from '../db/database';
+import { writeCompany, type CompanyWrite } from '../ledger/companyWrite';
+import { conflict, invalid } from '../refusal';
+import { findMember } from './members';
+
+const LIFE_MS = 7 * DAY;
+/** No 0, 1, I or O, which are misread. Sixteen of these are 80 bits. */
+const SYMBOLS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+type Acceptance = CheckedInput<'POST /invitations/accept'>['body'];
+
+function newCode(): string {
+  const group = (): string => Array.from({ length: 4 }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join('');
+  return Array.from({ length: 4 }, group).join('-');
+}
+
+function hashCode(code: string): string {
+  return hashSecret(code.toUpperCase().replace(/[\s-]/g, ''));
+}
+
+export async function invite(write: CompanyWrite, userId: string): Promise<Invitation> {
+  const { trx, company } = write;
+  if (!(await findMember(trx, write, userId)).needsInvitation) {
+    throw conflict('Only an active administrator who has not joined yet can be invited');
+  }
+  const [code, expiresAt] = [newCode(), Date.now() + LIFE_MS];
+  await trx
+    .updateTable('memberships')
+    .set({ invitation_hash: hashCode(code), invitation_expires_at: expiresAt })
+    .where('company_id', '=', company.id)
+    .where('user_id', '=', userId)
+    .execute();
+  return { code, expiresAt: toIso(expiresAt) };
+}
+
+function findInvited(
+  query: Queries,
+  { email, code }: Acceptance,
+): Promise<{ company_id: string; password_hash: string | null }> {
+  return query
+    .selectFrom('users')
+    .innerJoin('memberships', 'memberships.user_id', 'users.id')
+    .select(['company_id', 'password_hash'])
+    .where('email', '=', email)
+    .where('invitation_hash', '=', hashCode(code))
+    .where('invitation_expires_at', '>', Date.now())
+    .executeTakeFirstOrThrow(() =>
+      invalid({ code: 'This code is wrong, used or expired, or is for another email' }),
+    );
+}
+
+/**
+ * It takes both the company's code and the account's password. So whoever invites cannot take an
+ * account that has a password, and whoever set that password cannot enter a company without its code.
+ */
+export function acceptInvitation(database: Database, acceptance: Acceptance, address: string): Promise<void> {
+  const { email, password } = acceptance;
+  return limitPasswordGuesses(database.query, { email, address }, async () => {
+    const { company_id, password_hash: earlier } = await findInvited(database.query, acceptance);
+    if (earlier !== null && !(await passwordMatches(password, earlier))) {
+      throw invalid({ password: 'Enter the password that you already sign in with' });
+    }
+    const password_hash = earlier ?? (await hashPassword(password));
+
+    await writeCompany(database, company_id, async (write) => {
+      // Hashing is too slow to do under the locks, so what it relied on is read again.
+      const account = await lockAccount(write.trx, email);
+      await findInvited(write.trx, acceptance);
+      if (account.password_hash !== earlier) throw conflict('The account has just changed. Try again.');
+
+      if (earlier === null) await replacePassword(write, account.id, { password_hash });
+      await write.trx
+        .updateTable('memberships')
+        .set({ confirmed: 1, ...NO_INVITATION })
+        .where('company_id', '=', company_id)
+        .where('user_id', '=', account.id)
+        .execute();
+    });
+  });
+}
