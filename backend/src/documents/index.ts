@@ -1,1 +1,3 @@
+export { createDraft, setStatus } from './drafts';
+export { saveInvoices } from './invoices';
 export { documentsApi } from './routes';

@@ -1,3 +1,42 @@
-import type { Api } from '../http/route';
+import { readChanges } from '../db/changeFeed';
+import { route, type Api } from '../http/route';
+import { writeCompany } from '../ledger/companyWrite';
+import { createDraft, deleteDraft, editDraft, setStatus } from './drafts';
+import { saveInvoices } from './invoices';
+import { listDocuments, loadDocument, loadDocuments } from './readDocuments';
 
-export function documentsApi(_api: Api): void {}
+export function documentsApi(api: Api): void {
+  route(api, 'GET /documents', ({ database, company, query }) =>
+    listDocuments(database.query, company, query),
+  );
+
+  route(api, 'GET /documents/:id', ({ database, company, params }) =>
+    database.snapshot((trx) => loadDocument(trx, company, params.id)),
+  );
+
+  route(api, 'POST /documents', ({ database, company, body }) =>
+    writeCompany(database, company.id, (write) => createDraft(write, body)),
+  );
+
+  route(api, 'PUT /documents/:id', ({ database, company, params, body }) =>
+    writeCompany(database, company.id, (write) => editDraft(write, params.id, body)),
+  );
+
+  route(api, 'PUT /documents/:id/status', ({ database, company, params, body }) =>
+    writeCompany(database, company.id, (write) => setStatus(write, params.id, body.status)),
+  );
+
+  route(api, 'DELETE /documents/:id', ({ database, company, params }) =>
+    writeCompany(database, company.id, (write) => deleteDraft(write, params.id)),
+  );
+
+  route(api, 'POST /back-office/invoices', ({ database, company, body }) =>
+    writeCompany(database, company.id, async (write) => (await saveInvoices(write, body.invoices)).outcome),
+  );
+
+  route(api, 'GET /back-office/documents/changes', ({ database, company, query }) =>
+    database.snapshot((trx) =>
+      readChanges(trx, company.id, 'documents', query.after, (ids) => loadDocuments(trx, company, ids)),
+    ),
+  );
+}

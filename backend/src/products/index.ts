@@ -1,1 +1,2 @@
 export { productsApi } from './routes';
+export { saveProducts, type StoredProduct } from './saveProducts';

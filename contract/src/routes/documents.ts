@@ -1,3 +1,137 @@
+import { z } from 'zod';
+import { changesOf, changesQuery } from '../changeFeed';
+import { DOCUMENT_STATUSES, DOCUMENT_TYPES, STATUS_STEPS } from '../documents';
+import {
+  amountOut,
+  batchOf,
+  batchOutcome,
+  decimal,
+  idParams,
+  instant,
+  instantOut,
+  nonNegativeDecimal,
+  pageOf,
+  quantity,
+  recordId,
+  requiredText,
+  searchQuery,
+} from '../fields';
+import { decimalsIn, TAX_RATE_SCALE, tooManyDecimals } from '../money';
 import type { RouteTable } from './define';
 
-export const documentRoutes = {} as const satisfies RouteTable;
+export const MAX_DOCUMENT_LINES = 500;
+
+export const taxRate = decimal
+  .refine((value) => decimalsIn(value) <= TAX_RATE_SCALE, tooManyDecimals(TAX_RATE_SCALE))
+  .refine((value) => Number(value) >= 0 && Number(value) <= 100, 'Use a rate from 0 to 100');
+
+export const lineTerms = z.object({
+  qty: quantity.refine((value) => Number(value) > 0, 'Must be more than 0'),
+  unitPrice: nonNegativeDecimal,
+  taxRate,
+});
+
+const incomingLine = lineTerms.extend({
+  productId: recordId.nullish(),
+  description: requiredText(500, 'Enter a description'),
+  taxRate: taxRate.optional().describe("A percentage. Left out, it is the company's default"),
+});
+export type IncomingLine = z.output<typeof incomingLine>;
+
+const incomingLines = batchOf(incomingLine, MAX_DOCUMENT_LINES).refine(
+  (lines) => lines.length > 0,
+  'Add at least one line',
+);
+
+export const draftFields = z.object({
+  clientId: z.string('Choose a client').min(1, 'Choose a client').pipe(recordId),
+  lines: incomingLines,
+});
+export type DraftFields = z.output<typeof draftFields>;
+
+export const draftType = z.enum(['quote', 'delivery'], 'Use quote or delivery');
+export type DraftType = z.infer<typeof draftType>;
+
+export const incomingInvoice = z.object({
+  id: recordId,
+  number: requiredText(200, 'Give a number'),
+  clientId: recordId,
+  issuedAt: instant,
+  status: z
+    .enum(['issued', 'cancelled'], 'Use issued or cancelled')
+    .optional()
+    .describe('Final: a cancelled invoice stays cancelled'),
+  lines: incomingLines,
+  total: decimal.optional().describe('A check: the invoice is refused if its lines add up to anything else'),
+});
+export type IncomingInvoice = z.output<typeof incomingInvoice>;
+
+const documentType = z.enum(DOCUMENT_TYPES, 'Use quote, delivery or invoice');
+
+export const documentSummary = z.object({
+  id: z.string(),
+  type: documentType,
+  number: z.string(),
+  status: z.enum(DOCUMENT_STATUSES),
+  issuedAt: instantOut,
+  clientId: z.string(),
+  clientName: z.string(),
+  subtotal: amountOut,
+  tax: amountOut,
+  total: amountOut,
+});
+export type DocumentSummary = z.infer<typeof documentSummary>;
+
+export const documentDetail = documentSummary.extend({
+  lines: z.array(
+    z.object({
+      productId: z.string().nullable(),
+      description: z.string(),
+      qty: z.string(),
+      unitPrice: amountOut,
+      taxRate: z.string(),
+      net: amountOut,
+      tax: amountOut,
+    }),
+  ),
+});
+export type DocumentDetail = z.infer<typeof documentDetail>;
+
+export const documentRoutes = {
+  'GET /documents': {
+    summary: "Documents of one type, newest first. The search covers the number and the client's name",
+    query: searchQuery.extend({ type: documentType }),
+    reply: pageOf(documentSummary),
+  },
+  'GET /documents/:id': { summary: 'One document, with its lines', params: idParams, reply: documentDetail },
+  'POST /documents': {
+    summary: 'Adds a draft and numbers it. The caller makes its id, so that a retry saves once',
+    body: draftFields.extend({ id: recordId, type: draftType }),
+    reply: documentDetail,
+  },
+  'PUT /documents/:id': {
+    summary: "Replaces a draft's client and lines",
+    params: idParams,
+    body: draftFields,
+    reply: documentDetail,
+  },
+  'PUT /documents/:id/status': {
+    summary: 'Marks a draft sent, or a sent quote accepted or cancelled',
+    params: idParams,
+    body: z.object({ status: z.enum(STATUS_STEPS, 'Use sent, accepted or cancelled') }),
+    reply: documentDetail,
+  },
+  'DELETE /documents/:id': { summary: 'Deletes a draft', params: idParams },
+  'POST /back-office/invoices': {
+    summary: 'Records invoices. A known id updates that invoice. Its client and products must be known',
+    access: 'key',
+    body: z.object({ invoices: batchOf(incomingInvoice) }),
+    reply: batchOutcome,
+  },
+  'GET /back-office/documents/changes': {
+    summary: 'The quotes and delivery notes that were added, changed or deleted, oldest change first',
+    access: 'key',
+    query: changesQuery,
+    reply: changesOf(documentDetail),
+  },
+} as const satisfies RouteTable;

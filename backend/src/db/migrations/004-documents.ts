@@ -11,8 +11,13 @@ export async function up(db: Kysely<unknown>, engine: Database['engine']): Promi
     .addColumn('stock', 'bigint', required)
     .addColumn('min_stock', 'bigint', required)
     .addColumn('search', 'text', required)
+    .addColumn('sku_key', 'text', required)
+    .addColumn('category_key', 'text', required)
     .execute();
   await addIndex(db, 'products', 'name', ['company_id', 'search', 'seq']);
+  await addIndex(db, 'products', 'category', ['company_id', 'category_key', 'search', 'seq']);
+  // Not a unique index, which would stop one batch from swapping two SKUs. The save checks them.
+  await addIndex(db, 'products', 'sku', ['company_id', 'sku_key']);
 
   await recordTable(db, engine, 'documents')
     .addColumn('type', 'text', required)
@@ -24,6 +29,7 @@ export async function up(db: Kysely<unknown>, engine: Database['engine']): Promi
     .addColumn('tax', 'bigint', required)
     .addColumn('total', 'bigint', required)
     .addColumn('bucket', 'text')
+    .addColumn('lines_digest', 'text', required)
     .addColumn('search', 'text', required)
     .execute();
   await addIndex(db, 'documents', 'time', ['company_id', 'issued_at', 'seq']);
@@ -45,4 +51,12 @@ export async function up(db: Kysely<unknown>, engine: Database['engine']): Promi
     .addPrimaryKeyConstraint('document_lines_key', ['company_id', 'document_id', 'position'])
     .execute();
   await addIndex(db, 'document_lines', 'product', ['company_id', 'product_id']);
+
+  await db.schema
+    .createTable('document_numbers')
+    .addColumn('company_id', 'text', required)
+    .addColumn('type', 'text', required)
+    .addColumn('latest', 'bigint', required)
+    .addPrimaryKeyConstraint('document_numbers_key', ['company_id', 'type'])
+    .execute();
 }

@@ -1,3 +1,4 @@
+import type { DocumentStatus, DocumentType } from '@sales-dashboard/contract/documents';
 import type { RecordColumns } from './columns';
 
 export interface DocumentTables {
@@ -10,18 +11,24 @@ export interface DocumentTables {
     min_stock: number;
     /** Folded text that starts with the name, so it also gives the alphabetical order. */
     search: string;
+    /** The SKU without case, which no two products share unless it is empty. */
+    sku_key: string;
+    /** The category, folded. */
+    category_key: string;
   };
   documents: RecordColumns & {
-    type: 'quote' | 'delivery' | 'invoice';
+    type: DocumentType;
     number: string;
     client_id: string;
-    status: 'draft' | 'sent' | 'accepted' | 'issued' | 'cancelled';
+    status: DocumentStatus;
     issued_at: number;
     subtotal: number;
     tax: number;
     total: number;
     /** Set on issued invoices, the only documents in a figure. */
     bucket: 'invoice' | null;
+    /** Changes when its lines do, so that a re-send can be told from an edit without reading them. */
+    lines_digest: string;
     /** The number, folded. */
     search: string;
   };
@@ -37,4 +44,6 @@ export interface DocumentTables {
     net: number;
     tax: number;
   };
+  /** The last number given, so that a deleted draft's number is never given again. */
+  document_numbers: { company_id: string; type: DocumentType; latest: number };
 }

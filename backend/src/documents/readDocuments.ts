@@ -1,0 +1,104 @@
+import { toIso } from '@sales-dashboard/contract/calendar';
+import { QUANTITY_SCALE, TAX_RATE_SCALE, toDecimal, toShortDecimal } from '@sales-dashboard/contract/money';
+import type { DocumentDetail, DocumentSummary } from '@sales-dashboard/contract/routes/documents';
+import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Queries } from '../db/database';
+import { holdsText } from '../db/expressions';
+import { newestFirst, readPage, type Page } from '../db/paging';
+import type { Tables } from '../db/tables';
+import type { CompanyRow } from '../ledger/companyWrite';
+import { notFound } from '../refusal';
+import type { StoredDocument } from './saveDocuments';
+
+type NamedDocument = StoredDocument & { client_name: string };
+
+function documentsOf(
+  db: Queries,
+  company: CompanyRow,
+): SelectQueryBuilder<Tables, 'documents', NamedDocument> {
+  const clientName = sql<string>`(
+    select name from clients where clients.company_id = documents.company_id and clients.id = documents.client_id
+  )`;
+  return db
+    .selectFrom('documents')
+    .selectAll()
+    .select(clientName.as('client_name'))
+    .where('company_id', '=', company.id);
+}
+
+function summaryOf(row: NamedDocument, scale: number): DocumentSummary {
+  return {
+    id: row.id,
+    type: row.type,
+    number: row.number,
+    status: row.status,
+    issuedAt: toIso(row.issued_at),
+    clientId: row.client_id,
+    clientName: row.client_name,
+    subtotal: toDecimal(row.subtotal, scale),
+    tax: toDecimal(row.tax, scale),
+    total: toDecimal(row.total, scale),
+  };
+}
+
+function lineOf(row: Tables['document_lines'], scale: number): DocumentDetail['lines'][number] {
+  return {
+    productId: row.product_id,
+    description: row.description,
+    qty: toShortDecimal(row.qty, QUANTITY_SCALE),
+    unitPrice: toDecimal(row.unit_price, scale),
+    taxRate: toShortDecimal(row.tax_rate, TAX_RATE_SCALE),
+    net: toDecimal(row.net, scale),
+    tax: toDecimal(row.tax, scale),
+  };
+}
+
+export async function listDocuments(
+  db: Queries,
+  company: CompanyRow,
+  { type, search, cursor }: CheckedInput<'GET /documents'>['query'],
+): Promise<Page<DocumentSummary>> {
+  let query = documentsOf(db, company).where('type', '=', type);
+  if (search) {
+    const clients = db
+      .selectFrom('clients')
+      .select('clients.id')
+      .where('clients.company_id', '=', company.id)
+      .where(holdsText('clients.search', search));
+    query = query.where((where) =>
+      where.or([holdsText('documents.search', search), where('client_id', 'in', clients)]),
+    );
+  }
+  const { items, nextCursor } = await readPage(query, newestFirst('documents', 'issued_at'), cursor);
+  return { items: items.map((row) => summaryOf(row, company.scale)), nextCursor };
+}
+
+/** Call it in a transaction, so that the totals and the lines are of one moment. */
+export async function loadDocuments(
+  trx: Queries,
+  company: CompanyRow,
+  ids: string[],
+): Promise<DocumentDetail[]> {
+  const rows = await documentsOf(trx, company).where('id', 'in', ids).execute();
+  const lines = await trx
+    .selectFrom('document_lines')
+    .selectAll()
+    .where('company_id', '=', company.id)
+    .where('document_id', 'in', ids)
+    .orderBy('document_id')
+    .orderBy('position')
+    .execute();
+
+  const documents = new Map<string, DocumentDetail>(
+    rows.map((row) => [row.id, { ...summaryOf(row, company.scale), lines: [] }]),
+  );
+  for (const line of lines) documents.get(line.document_id)?.lines.push(lineOf(line, company.scale));
+  return [...documents.values()];
+}
+
+export async function loadDocument(trx: Queries, company: CompanyRow, id: string): Promise<DocumentDetail> {
+  const [document] = await loadDocuments(trx, company, [id]);
+  if (!document) throw notFound('This document');
+  return document;
+}

@@ -1,0 +1,83 @@
+import { QUANTITY_SCALE } from '@sales-dashboard/contract/money';
+import type { IncomingProduct } from '@sales-dashboard/contract/routes/products';
+import { foldForSearch } from '@sales-dashboard/contract/searchText';
+import { storedAmount } from '../checks';
+import { inChunks } from '../db/expressions';
+import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import type { CompanyWrite } from '../ledger/companyWrite';
+import { invalid } from '../refusal';
+
+export type StoredProduct = Stored<'products'>;
+
+/** Names a field of the product at this position, as the caller sent it. */
+type FieldPath = (index: number, field: string) => string;
+
+/** Folding can lengthen text, and the result must fit in an index and in a page's cursor. */
+const MAX_KEY_LENGTH = 320;
+
+export function searchKey(text: string): string {
+  return [...foldForSearch(text)].slice(0, MAX_KEY_LENGTH).join('');
+}
+
+// Going through upper case also matches letters with two lower-case forms, such as σ and ς.
+function skuKey(sku: string): string {
+  return sku.normalize().toUpperCase().toLowerCase();
+}
+
+/** Runs after the rows are written, so that it judges the batch's result and not the steps to it. */
+async function refuseSharedSkus(
+  { trx, company }: CompanyWrite,
+  claims: readonly StoredProduct[],
+  fieldOf: (id: string) => string,
+): Promise<void> {
+  for (const chunk of inChunks(claims)) {
+    const keys = chunk.map((claim) => claim.sku_key);
+    const holders = await trx
+      .selectFrom('products')
+      .select(['id', 'name', 'sku_key'])
+      .where('company_id', '=', company.id)
+      .where('sku_key', 'in', keys)
+      .execute();
+    if (holders.length === new Set(keys).size) continue;
+
+    for (const { id, sku_key } of chunk) {
+      const other = holders.find((holder) => holder.sku_key === sku_key && holder.id !== id);
+      if (other) throw invalid({ [fieldOf(id)]: `This SKU is already used by "${other.name}"` });
+    }
+  }
+}
+
+/** Adds or updates products. An optional field that is left out keeps its stored value. */
+export async function saveProducts(
+  write: CompanyWrite,
+  products: readonly IncomingProduct[],
+  pathOf: FieldPath = (index, field) => `products.${index}.${field}`,
+): Promise<Merged<StoredProduct>> {
+  const merged = await mergeRecords(write, 'products', products, (product, stored, index) => {
+    const { id, name, sku = stored?.sku ?? '', category = stored?.category ?? '' } = product;
+    const quantityOf = (field: 'stock' | 'minStock', kept = 0): number => {
+      const given = product[field];
+      return given === undefined ? kept : storedAmount(given, QUANTITY_SCALE, pathOf(index, field));
+    };
+    return {
+      id,
+      name,
+      sku,
+      category,
+      price: storedAmount(product.price, write.company.scale, pathOf(index, 'price')),
+      stock: quantityOf('stock', stored?.stock),
+      min_stock: quantityOf('minStock', stored?.min_stock),
+      search: searchKey(`${name} ${sku}`),
+      sku_key: skuKey(sku),
+      category_key: searchKey(category),
+    };
+  });
+
+  const claims = merged.changes
+    .filter(({ before, after }) => after.sku_key !== '' && after.sku_key !== before?.sku_key)
+    .map(({ after }) => after);
+  await refuseSharedSkus(write, claims, (id) =>
+    pathOf(products.map((each) => each.id).lastIndexOf(id), 'sku'),
+  );
+  return merged;
+}
