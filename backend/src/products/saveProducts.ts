@@ -5,6 +5,7 @@ import { storedAmount } from '../checks';
 import { inChunks } from '../db/expressions';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
 import type { CompanyWrite } from '../ledger/companyWrite';
+import { noteLowStock } from '../notifications';
 import { invalid } from '../refusal';
 
 export type StoredProduct = Stored<'products'>;
@@ -79,5 +80,6 @@ export async function saveProducts(
   await refuseSharedSkus(write, claims, (id) =>
     pathOf(products.map((each) => each.id).lastIndexOf(id), 'sku'),
   );
+  await noteLowStock(write, merged.changes);
   return merged;
 }
