@@ -1,3 +1,55 @@
+import { resolve } from 'node:path';
 import type { Command } from 'commander';
+import type { Settings } from '../settings';
+import { withDatabase } from './withDatabase';
 
-export function maintenanceCommands(_program: Command): void {}
+async function settingsOfExistingDatabase(): Promise<Settings> {
+  const [{ requireDatabase }, { readSettings }] = await Promise.all([
+    import('../maintenance'),
+    import('../settings'),
+  ]);
+  const settings = readSettings();
+  requireDatabase(settings);
+  return settings;
+}
+
+async function check({ repair }: { repair?: boolean }): Promise<void> {
+  await settingsOfExistingDatabase();
+  await withDatabase(async (database) => {
+    const { checkDatabase } = await import('../maintenance');
+    let faults = 0;
+    for await (const { companyId, description } of checkDatabase(database, { repair })) {
+      faults++;
+      console.log(`${repair ? 'Repaired' : 'Wrong'} in ${companyId}: ${description}`);
+    }
+
+    if (faults === 0) {
+      console.log('Every total and balance agrees with a recount.');
+    } else if (repair) {
+      console.log(`Repaired ${faults}.`);
+    } else {
+      console.log(`Found ${faults}. Run "check --repair" to rebuild them from the records.`);
+      process.exitCode = 1;
+    }
+  });
+}
+
+async function backup(file: string): Promise<void> {
+  const { backUp } = await import('../maintenance');
+  await backUp(await settingsOfExistingDatabase(), resolve(file));
+  console.log(`Backed up to ${resolve(file)}`);
+}
+
+export function maintenanceCommands(program: Command): void {
+  program
+    .command('check')
+    .description('recount every total and balance; the server can keep running')
+    .option('--repair', 'rebuild those that differ')
+    .action(check);
+
+  program
+    .command('backup')
+    .description('copy the database to a new file; the server can keep running')
+    .argument('<file>', 'a SQLite database, or on PostgreSQL an archive for pg_restore')
+    .action(backup);
+}

@@ -1,0 +1,3 @@
+export { backUp } from './backup';
+export { checkDatabase } from './check';
+export { requireDatabase } from './requireDatabase';
