@@ -1,23 +1,26 @@
 import swagger from '@fastify/swagger';
+import { MINUTE } from '@sales-dashboard/contract/calendar';
 import { API_BASE, COMPANY_HEADER } from '@sales-dashboard/contract/protocol';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { checkAccess } from './auth';
 import type { Database } from './db/database';
 import { FEATURES } from './features';
-import { sendError } from './http/errors';
-import { MAX_BODY_BYTES, secure } from './http/security';
+import { drainOnClose } from './http/drain';
+import { sendConnectionError, sendError } from './http/errors';
+import { MAX_BODY_BYTES, readJsonBodies } from './http/jsonBody';
+import { limitRates, warnOfUntrustedProxy } from './http/rateLimits';
+import { securityHeaders } from './http/security';
 import { serveWebApp } from './http/webApp';
 import { notFound } from './refusal';
 import type { Settings } from './settings';
 
+/** How long a request may take to arrive, which has to admit a large file on a slow line. */
+const ARRIVAL_MS = 30 * MINUTE;
+
 async function serveApi(api: FastifyInstance): Promise<void> {
   api.addHook('onRequest', checkAccess);
-  // Phones keep replies in a disk cache that sign-out cannot reach.
-  api.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  await limitRates(api);
   api.setNotFoundHandler(() => {
     throw notFound('This route');
   });
@@ -26,19 +29,31 @@ async function serveApi(api: FastifyInstance): Promise<void> {
 
 /** The API and the web app. Closing the server leaves the database open. */
 export async function buildServer(database: Database, settings: Settings): Promise<FastifyInstance> {
+  const addHeaders = securityHeaders(settings);
   const app = fastify({
     logger: { level: 'warn' },
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.trustProxy ?? false,
+    requestTimeout: ARRIVAL_MS,
+    // An id of 200 characters, each escaped.
     routerOptions: { maxParamLength: 2400 },
+    // A request that is already on its way when the server starts to close is served.
+    return503OnClosing: false,
+    // These two answer before any hook has run.
+    frameworkErrors: (error, request, reply) =>
+      addHeaders(request, reply, () => sendError(error, request, reply)),
+    clientErrorHandler: sendConnectionError,
   });
   app.decorate('database', database).decorate('settings', settings).decorateRequest('caller', null);
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by the contract when they are compiled, so they are not parsed again here.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
+  app.addHook('onRequest', addHeaders);
+  readJsonBodies(app);
+  warnOfUntrustedProxy(app);
+  drainOnClose(app);
 
-  await secure(app);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -8,10 +8,17 @@ export interface Settings {
   dataDir: string;
   databaseUrl: string | undefined;
   /** Addresses of reverse proxies whose X-Forwarded-For is believed. */
-  trustProxy: string | undefined;
+  trustProxy: string[] | undefined;
+  /** Where the web app sends crash reports. */
+  sentryDsn: string | undefined;
 }
 
 const NOT_A_PORT = 'Use a whole number from 0 to 65535';
+
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+
+/** Strict, because it is written into the page and its policy. */
+const DSN = /^https?:\/\/\w+@[\w.-]+(:\d{1,5})?(\/[\w.-]+)*\/\d+$/;
 
 const environment = z.object({
   PORT: z.coerce.number(NOT_A_PORT).int(NOT_A_PORT).min(0, NOT_A_PORT).max(65535, NOT_A_PORT).default(3000),
@@ -21,7 +28,15 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a PostgreSQL address, such as postgres://user:password@host/name')
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (entries) => entries.every((entry) => proxy.safeParse(entry).success),
+      "List your proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    )
+    .optional(),
+  SENTRY_DSN: z.string().regex(DSN, 'Use a Sentry DSN, such as https://key@sentry.example.com/1').optional(),
 });
 
 export function readSettings(variables: NodeJS.ProcessEnv = process.env): Settings {
@@ -35,5 +50,6 @@ export function readSettings(variables: NodeJS.ProcessEnv = process.env): Settin
     dataDir: resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
     trustProxy: given.TRUST_PROXY,
+    sentryDsn: given.SENTRY_DSN,
   };
 }

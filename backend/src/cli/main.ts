@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { storageRefusal } from '../db/storageRefusal';
 import { Refusal } from '../refusal';
 import { companyCommands } from './company';
 import { demoCommand } from './demo';
@@ -7,6 +8,9 @@ import { keyCommands } from './key';
 import { maintenanceCommands } from './maintenance';
 import { serveCommand } from './serve';
 import { userCommands } from './user';
+
+// Whatever a command writes holds a company's data.
+process.umask(0o077);
 
 const program = new Command('sales-dashboard')
   .description('Runs and manages a Sales Dashboard server.')
@@ -19,7 +23,8 @@ Settings, from the environment:
   HOST          the address to listen on (127.0.0.1)
   DATA_DIR      the folder of the SQLite database (./data)
   DATABASE_URL  a PostgreSQL database, used instead of SQLite
-  TRUST_PROXY   the addresses of reverse proxies in front of the server`,
+  TRUST_PROXY   the addresses of reverse proxies in front of the server
+  SENTRY_DSN    where the web app sends crash reports`,
   );
 
 // Commands import their work when they run, so that each starts quickly.
@@ -41,6 +46,8 @@ program.parseAsync().catch((error: unknown) => {
     for (const [field, cause] of Object.entries(error.problem.fields))
       console.error(`error: ${field}: ${cause}`);
   } else {
-    console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+    const cause = error instanceof Error ? error.message : String(error);
+    const advice = storageRefusal(error)?.message;
+    console.error(`error: ${advice ? `${advice} (${cause})` : cause}`);
   }
 });

@@ -6,6 +6,15 @@ import type { Tables } from './tables';
 const CHANNEL = 'company_changed';
 const RELISTEN_MS = 500;
 
+const SESSION_SETTINGS = [
+  // Compiling a plan costs ten times what the Dashboard's queries do.
+  'jit=off',
+  // A machine that vanishes in the middle of a write gives up its company's lock within half a minute.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
+
 // A dropped connection also fails the query that was using it, which is where it is reported.
 function ignoreDrop(): void {}
 
@@ -40,13 +49,13 @@ export function connectPostgres(connectionString: string): Database {
   // Times and single amounts fit a number. Sums, which may not, are read as text.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  // Compiling a plan costs ten times what the Dashboard's queries do.
   const config = {
     connectionString,
     types,
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   };
 
   const pool = new pg.Pool(config);

@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
 import {
@@ -18,6 +18,8 @@ import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 const POLL_MS = 200;
+/** The journal grows during a long read, such as a backup, and shrinks to this afterwards. */
+const KEPT_JOURNAL_BYTES = 64 * 1024 * 1024;
 
 /** Takes the write lock up front: a transaction that reads first cannot wait for it later. */
 class ImmediateDriver extends SqliteDriver {
@@ -47,16 +49,21 @@ function withStatementCache(connection: BetterSqlite.Database): SqliteDatabase {
   return { prepare: (text) => statements.memo(text), close: () => connection.close() };
 }
 
+/** SQLite gives its journal files the mode of the database file. */
+function makePrivate(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  // Never opened here once it exists: closing any descriptor drops all of this process's locks on it.
+  if (existsSync(file)) chmodSync(file, 0o600);
+  else writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+}
+
 export function connectSqlite(file: string): Database {
-  if (file !== IN_MEMORY) {
-    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-    // SQLite gives its journal files the mode of the database file.
-    closeSync(openSync(file, 'a', 0o600));
-  }
+  if (file !== IN_MEMORY) makePrivate(file);
   const connection = new BetterSqlite(file, { timeout: 15_000 });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma(`journal_size_limit = ${KEPT_JOURNAL_BYTES}`);
 
   const config = { database: withStatementCache(connection) };
   const dialect = Object.assign(new SqliteDialect(config), {

@@ -1,18 +1,32 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths';
+import { notFound } from '../refusal';
 
+const PAGE = 'index.html';
 /** Exported scripts and assets have their content's hash in their names. */
 const HASHED_DIRS = ['_expo', 'assets'];
 
+/** The page names the DSN, so that one build serves with crash reports or without. */
+function readPage(sentryDsn: string | undefined): string {
+  const page = readFileSync(join(WEB_APP_DIR, PAGE), 'utf8');
+  return sentryDsn ? page.replace('</head>', `<meta name="sentry-dsn" content="${sentryDsn}"></head>`) : page;
+}
+
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  if (!existsSync(join(WEB_APP_DIR, 'index.html'))) return;
+  if (!existsSync(join(WEB_APP_DIR, PAGE))) {
+    app.setNotFoundHandler(() => {
+      throw notFound('The web app, which "npm run build" makes,');
+    });
+    return;
+  }
 
   await app.register(fastifyStatic, {
     root: WEB_APP_DIR,
     wildcard: false,
+    globIgnore: [`${PAGE}*`],
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
@@ -22,9 +36,11 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   });
 
   // Every other address is a screen, which the app's own router finds.
-  app.setNotFoundHandler((request, reply) =>
-    ['GET', 'HEAD'].includes(request.method) && !HASHED_DIRS.some((dir) => request.url.startsWith(`/${dir}/`))
-      ? reply.sendFile('index.html')
-      : reply.code(404).send('Not found'),
-  );
+  const page = readPage(app.settings.sentryDsn);
+  app.setNotFoundHandler(({ method, url }, reply) => {
+    if (!['GET', 'HEAD'].includes(method) || HASHED_DIRS.some((dir) => url.startsWith(`/${dir}/`))) {
+      throw notFound('This address');
+    }
+    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
+  });
 }
