@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'contract', include: ['contract/**/*.test.ts'], testTimeout: 120_000 } },
+      { test: { name: 'tooling', ...server, include: ['scripts/**/*.test.ts'] } },
       { test: { name: 'sqlite', ...server } },
       { test: { name: 'postgres', ...server, env: { TEST_ENGINE: 'postgres' } } },
     ],

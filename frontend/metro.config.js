@@ -2,6 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// These are written into the bundle, and Metro's cache would otherwise keep their old values.
+const buildSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion = JSON.stringify(buildSettings.sort());
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper imports the 1.3 MB Material icon font whatever icons the app gives it.
   if (name.endsWith('/MaterialCommunityIcons')) {
