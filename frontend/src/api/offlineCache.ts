@@ -1,11 +1,12 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 import { onAbort } from '@/lib/abort';
+import { throttled } from '@/lib/throttled';
 import { KEYS, readItem, removeItem, writeItem } from '@/storage/deviceStore';
 import { seal, unseal } from '@/storage/sealed';
 import type { Lease } from '@/storage/writers';
@@ -13,7 +14,7 @@ import { queryClient } from './queryClient';
 
 /** Raise this when the shape of any stored reply changes: older caches are then dropped. */
 const CACHE_FORMAT = 1;
-const WRITE_GAP_MS = 250;
+const WRITE_GAP_MS = 200;
 
 function firstPageOnly(data: unknown): unknown {
   const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
@@ -29,20 +30,20 @@ function withoutFailures(client: PersistedClient): PersistedClient {
   return { ...client, clientState: { ...client.clientState, queries } };
 }
 
+function devicePersister(lease: Lease): Persister {
+  return {
+    persistClient: (client) => writeItem(lease, KEYS.cache, seal(withoutFailures(client))),
+    removeClient: () => removeItem(KEYS.cache),
+    async restoreClient() {
+      const text = await readItem(KEYS.cache);
+      return text === null || lease.aborted ? undefined : unseal<PersistedClient>(text);
+    },
+  };
+}
+
 /** Loads the session's stored replies, then keeps storing them until its lease is revoked. */
 export async function openOfflineCache(lease: Lease, sessionId: string): Promise<void> {
-  const persister = createAsyncStoragePersister({
-    key: KEYS.cache,
-    throttleTime: WRITE_GAP_MS,
-    serialize: (client) => seal(withoutFailures(client)),
-    deserialize: unseal<PersistedClient>,
-    storage: {
-      getItem: (key) => readItem(key).then((text) => (lease.aborted ? null : text)),
-      setItem: (key, text) => writeItem(lease, key, text),
-      removeItem,
-    },
-  });
-  const shared = { queryClient, persister, buster: `${CACHE_FORMAT} ${sessionId}` };
+  const shared = { queryClient, persister: devicePersister(lease), buster: `${CACHE_FORMAT} ${sessionId}` };
 
   // A cache that cannot be read has been removed by the time this throws.
   await persistQueryClientRestore({
@@ -51,13 +52,25 @@ export async function openOfflineCache(lease: Lease, sessionId: string): Promise
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   }).catch(() => undefined);
 
-  const stopSaving = persistQueryClientSubscribe({
-    ...shared,
-    dehydrateOptions: {
-      serializeData: firstPageOnly,
-      shouldDehydrateQuery: ({ meta, state }) => meta?.keepOffline === true && state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-    },
+  const save = throttled(() => {
+    // If the device is full, the older cache stays, and it carries its own dates.
+    persistQueryClientSave({
+      ...shared,
+      dehydrateOptions: {
+        serializeData: firstPageOnly,
+        shouldDehydrateQuery: ({ meta, state }) => meta?.keepOffline === true && state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
+    }).catch(() => undefined);
+  }, WRITE_GAP_MS);
+
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    // A query's state is set outright when choosing a company resets it.
+    const dataChanged = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
+    if (dataChanged && event.query.meta?.keepOffline) save.call();
   });
-  onAbort([lease], stopSaving);
+  onAbort([lease], () => {
+    stopSaving();
+    save.cancel();
+  });
 }

@@ -4,34 +4,24 @@ import { refreshCompany } from '@/api/refresh';
 import { deviceDay, followDeviceDay } from '@/device/deviceDay';
 import { inForeground } from '@/device/foreground';
 import { useObserved } from '@/lib/observable';
+import { throttled } from '@/lib/throttled';
+import { sessionChanged, store } from '@/session/store';
 import { serverSentChannel } from './serverSentChannel';
 
 const POLL_MS = 60_000;
 /** Short enough that a sale which just misses one refetch is still on screen within a second. */
 const BURST_GAP_MS = 850;
 
-/** Runs at once, then at most once per gap, and always once after the last call. */
-function throttled(run: () => void): { call(): void; cancel(): void } {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let calledMeanwhile = false;
-  function call(): void {
-    calledMeanwhile = timer !== undefined;
-    if (calledMeanwhile) return;
-    timer = setTimeout(() => {
-      timer = undefined;
-      if (calledMeanwhile) call();
-    }, BURST_GAP_MS);
-    run();
-  }
-  return { call, cancel: () => clearTimeout(timer) };
-}
-
 /** Keeps a company's data fresh while the app is in the foreground. Nothing runs in the background. */
 export function useLiveData(companyId: string): void {
   const active = useObserved(inForeground);
   const channel = useMemo(() => serverSentChannel(companyId), [companyId]);
 
-  useEffect(() => void channel.requestPermission().catch(() => false), [channel]);
+  useEffect(() => {
+    if (store.getState().session?.askedToNotify) return;
+    store.dispatch(sessionChanged({ askedToNotify: true }));
+    channel.requestPermission().catch(() => false);
+  }, [channel]);
 
   useEffect(() => {
     const refresh = (): void => void refreshCompany(companyId);
@@ -41,7 +31,7 @@ export function useLiveData(companyId: string): void {
   useEffect(() => {
     if (!active) return;
     const refresh = (): void => void refreshCompany(companyId);
-    const onEvent = throttled(refresh);
+    const onEvent = throttled(refresh, BURST_GAP_MS);
     const poll = setInterval(refresh, POLL_MS);
     const stops = [
       followDeviceDay(),

@@ -27,6 +27,7 @@ export async function signIn(body: RouteInput<'POST /auth/sign-in'>['body']): Pr
     companies,
     activeCompanyId: second ? null : first.id,
     appearance: 'system',
+    askedToNotify: false,
   };
   const tokens = { accessToken, refreshToken };
   await wipesFinished();

@@ -10,6 +10,8 @@ export interface Session {
   companies: Company[];
   activeCompanyId: string | null;
   appearance: Appearance;
+  /** The permission prompt comes once, after sign-in. */
+  askedToNotify: boolean;
 }
 
 export interface AppState {

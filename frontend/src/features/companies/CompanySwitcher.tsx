@@ -19,7 +19,7 @@ export function CompanySwitcher(): ReactElement {
       style={styles.button}
     >
       <Disc icon="storefront-outline" size={32} />
-      <AppText face="heading" numberOfLines={2} style={styles.name}>
+      <AppText face="heading" style={styles.name}>
         {name}
       </AppText>
       <Icon name="chevron-down" size={16} tone="muted" />

@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useRef, useState, type ReactElement } fr
 import type { ScrollView } from 'react-native';
 import { refreshCompany } from '@/api/refresh';
 import { AppText } from '@/components/AppText';
-import { LoadFailure, Skeleton } from '@/components/Loaded';
+import { Skeleton } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useDeviceDay } from '@/device/deviceDay';
@@ -14,6 +14,7 @@ import { Freshness } from './Freshness';
 import { Hero } from './Hero';
 import { IndicatorTiles } from './IndicatorTiles';
 import { NoSales } from './NoSales';
+import { NotLoaded } from './NotLoaded';
 import { PaymentSplit } from './PaymentSplit';
 import { PeriodBar } from './PeriodBar';
 import { PeriodChart } from './PeriodChart';
@@ -64,7 +65,7 @@ export function DashboardScreen(): ReactElement {
               baseline={baselineText(found.shown.period, found.reading, today, formats)}
             />
           ) : query.error ? (
-            <LoadFailure error={query.error} onRetry={refresh} />
+            <NotLoaded error={query.error} lastKnown={overview?.today} onRetry={refresh} onOpen={openDay} />
           ) : (
             <Skeleton heights={PERIOD_SHAPE} />
           )}

@@ -35,7 +35,7 @@ function columnsOf(
   // Two months can differ in length.
   return Array.from({ length: Math.max(current.length, earlier.length) }, (_, index) => {
     const unfinished = index === runningIndex;
-    const name = `${label(firstDate, index)}${unfinished ? ', so far' : ''}`;
+    const name = `${label(firstDate, index)}${unfinished ? ' so far' : ''}`;
     return {
       tick: tick(index),
       unfinished,

@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   values: { flexDirection: 'row', gap: SPACE[2] },
   stack: { flexDirection: 'column' },
   grow: { flex: 1 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   value: { marginTop: 'auto' },
 });
