@@ -110,6 +110,7 @@ test('a server that hangs is given up on after 20 s', async ({ page, shop, setFa
   await asked;
   await expect(page.getByTestId('skeleton')).toBeVisible();
   await page.clock.fastForward(20_000);
+  await expect(page.getByText('The server took too long to answer')).toBeVisible();
   await expect(page.getByTestId('offline-banner')).toHaveText('Offline');
 });
 

@@ -1,4 +1,5 @@
 import type { InfiniteData, Query } from '@tanstack/react-query';
+import { Unreachable } from './errors';
 import { queryClient } from './queryClient';
 
 /** A list scrolled further than this keeps its rows, since refetching costs a request for each page. */
@@ -20,7 +21,8 @@ function refetchInTurn(query: Query): Promise<void> {
     queued.get(query) ??
     Promise.allSettled([query.promise]).then(() => {
       queued.delete(query);
-      return invalidate();
+      // A server that did not answer is asked again when it is back.
+      return query.state.error instanceof Unreachable ? undefined : invalidate();
     });
   queued.set(query, turn);
   return turn;

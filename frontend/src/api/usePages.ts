@@ -15,16 +15,23 @@ export type Pages<Reply> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
 type PagedRoute = { [Name in RouteName]: RouteReply<Name> extends Page<unknown> ? Name : never }[RouteName];
 
+interface PagesOptions {
+  keepOffline?: boolean;
+  enabled?: boolean;
+  /** Stands for the input in the cache, where a stored list must outlive a change of input such as the date. */
+  key?: unknown;
+}
+
 /** Reads a list a page at a time. With `keepOffline`, its first page is stored on the device. */
 export function usePages<Name extends PagedRoute>(
   name: Name,
   input: RouteInput<Name>,
-  { keepOffline = false, enabled = true } = {},
+  { keepOffline = false, enabled = true, key = input }: PagesOptions = {},
 ): Pages<RouteReply<Name>> {
   const companyId = useCompany().id;
   const { params, query } = input as { params?: object; query?: object };
   return useInfiniteQuery({
-    queryKey: [companyId, name, input, 'pages'],
+    queryKey: [companyId, name, key, 'pages'],
     queryFn: ({ pageParam, signal }) =>
       requestRaw(
         name,
