@@ -22,7 +22,7 @@ export function alphabetical(table: string): PageOrder {
   return { by: { [`${table}.search`]: 'text', [`${table}.seq`]: 'integer' }, direction: 'asc' };
 }
 
-function readCursor(cursor: string, order: PageOrder): (string | number)[] {
+export function readCursor(cursor: string, order: PageOrder): (string | number)[] {
   try {
     const values: unknown[] = z
       .array(z.unknown())
@@ -37,6 +37,41 @@ function readCursor(cursor: string, order: PageOrder): (string | number)[] {
   }
 }
 
+/** A row with the values that it was sorted by. */
+export type KeyedRow<Row> = Row & Record<string, unknown>;
+
+function keyName(position: number): string {
+  return `page_key_${position}`;
+}
+
+/** The first rows beyond the cursor. */
+export function readRows<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  order: PageOrder,
+  cursor: string | undefined,
+  limit: number,
+): Promise<KeyedRow<Row>[]> {
+  const columns = Object.keys(order.by).map((column) => sql.ref(column));
+  const beyond = sql.raw(order.direction === 'asc' ? '>' : '<');
+  const rest = cursor
+    ? query.where(sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, order))})`)
+    : query;
+
+  return columns
+    .reduce((sorted, column) => sorted.orderBy(column, order.direction), rest)
+    .select(columns.map((column, position) => column.as(keyName(position))))
+    .limit(limit)
+    .$castTo<KeyedRow<Row>>()
+    .execute();
+}
+
+/** One row more than `size` shows that another page follows. */
+export function toPage<Row>(rows: KeyedRow<Row>[], order: PageOrder, size: number): Page<Row> {
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  const keys = last && JSON.stringify(Object.keys(order.by).map((_, position) => last[keyName(position)]));
+  return { items: rows.slice(0, size), nextCursor: keys ? Buffer.from(keys).toString('base64url') : null };
+}
+
 /** One page by keyset, so that page 1,000 costs what page 1 does and new rows shift nothing. */
 export async function readPage<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
@@ -44,20 +79,5 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
   cursor: string | undefined,
   size = PAGE_SIZE,
 ): Promise<Page<Row>> {
-  const columns = Object.keys(order.by).map((column) => sql.ref(column));
-  const beyond = sql.raw(order.direction === 'asc' ? '>' : '<');
-  const rest = cursor
-    ? query.where(sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, order))})`)
-    : query;
-
-  const rows = await columns
-    .reduce((sorted, column) => sorted.orderBy(column, order.direction), rest)
-    .select(columns.map((column, index) => column.as(`page_key_${index}`)))
-    .limit(size + 1)
-    .$castTo<Row & Record<string, unknown>>()
-    .execute();
-
-  const last = rows.length > size ? rows[size - 1] : undefined;
-  const keys = last && JSON.stringify(columns.map((_, index) => last[`page_key_${index}`]));
-  return { items: rows.slice(0, size), nextCursor: keys ? Buffer.from(keys).toString('base64url') : null };
+  return toPage(await readRows(query, order, cursor, size + 1), order, size);
 }

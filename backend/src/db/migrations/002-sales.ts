@@ -29,7 +29,7 @@ export async function up(db: Kysely<unknown>, engine: Database['engine']): Promi
   await db.schema
     .createIndex('sales_client')
     .on('sales')
-    .columns(['company_id', 'client_id', 'paid_at'])
+    .columns(['company_id', 'client_id', 'paid_at', 'seq'])
     .where('client_id', 'is not', null)
     .execute();
 

@@ -1,1 +1,2 @@
-export { openHistory, type HistoryKind } from './openHistory';
+export type { HistoryKind } from '@sales-dashboard/contract/routes/history';
+export { openHistory } from './openHistory';

@@ -1,8 +1,7 @@
 import type { CalendarDate } from '@sales-dashboard/contract/calendar';
 import type { PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+import type { HistoryKind } from '@sales-dashboard/contract/routes/history';
 import { router } from 'expo-router';
-
-export type HistoryKind = 'sales' | 'income' | 'expenses' | 'invoices';
 
 /** Opens the records behind a figure. The dates are the device's, and both are included. */
 export function openHistory(

@@ -1,1 +1,2 @@
-export {};
+export { HistoryScreen } from './HistoryScreen';
+export { SaleScreen } from './SaleScreen';

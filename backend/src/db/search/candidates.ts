@@ -1,0 +1,77 @@
+import type { Range } from '@sales-dashboard/contract/calendar';
+import { foldForSearch } from '@sales-dashboard/contract/searchText';
+import { sql, type RawBuilder } from 'kysely';
+import { holdsText } from '../expressions';
+import { inRange, listedIn, timeOf, type Listing } from './listing';
+import { DAY_END_IN_KEY, LAST_SEQ, searchKey, SEQ_IN_KEY } from './sqliteKey';
+
+export const MAX_CANDIDATES = 1000;
+
+/** Rows that include every match from the instant `from` on. */
+export interface Candidates {
+  seqs: number[];
+  from: number;
+}
+
+/** A query that gives rows newest first. `latest` is a time that the row is not after. */
+type NewestRows = RawBuilder<{ seq: number; latest: number }>;
+
+const LIMIT = sql.raw(`limit ${MAX_CANDIDATES}`);
+
+/** Both engines' indexes hold runs of three characters, so they cannot find fewer. */
+export function isIndexed(search: string): boolean {
+  return [...foldForSearch(search)].length >= 3;
+}
+
+export function clientsNamed(companyId: string, search: string): RawBuilder<{ id: string }> {
+  return sql`select clients.id from clients
+    where clients.company_id = ${companyId} and ${holdsText('clients.search', search)}`;
+}
+
+function byText(listing: Listing, search: string, range: Range): NewestRows {
+  const { database, companyId, table } = listing;
+  if (database.engine === 'postgres') {
+    // "offset 0" stops the planner from walking the time index in the hope of early matches.
+    return sql`select * from (
+      select seq, ${timeOf(listing)} as latest from ${sql.table(table)}
+      where ${listedIn(listing, range)} and ${holdsText('search', search)} offset 0
+    ) as matches order by latest desc ${LIMIT}`;
+  }
+  const index = sql.table(`${table}_search`);
+  const phrase = `"${foldForSearch(search).replaceAll('"', '""')}"`;
+  return sql`select ${SEQ_IN_KEY} as seq, ${DAY_END_IN_KEY} as latest from ${index}
+    where ${index} match ${phrase}
+      and rowid >= ${searchKey(sql.val(companyId), sql.val(range.from), sql.lit(0))}
+      and rowid <= ${searchKey(sql.val(companyId), sql.val(range.to - 1), sql.lit(LAST_SEQ))}
+    order by rowid desc ${LIMIT}`;
+}
+
+function byClient(listing: Listing, search: string, range: Range): NewestRows {
+  const clients = clientsNamed(listing.companyId, search);
+  const rows = sql`select seq, ${timeOf(listing)} as latest from ${sql.table(listing.table)}`;
+  const newest = sql`order by latest desc ${LIMIT}`;
+  return listing.database.engine === 'postgres'
+    ? sql`select own.* from (${clients}) as client,
+        lateral (${rows} where ${inRange(listing, range)} and client_id = client.id ${newest}) as own ${newest}`
+    : sql`${rows} indexed by ${sql.id(`${listing.table}_client`)}
+        where ${inRange(listing, range)} and client_id in (${clients}) ${newest}`;
+}
+
+/** Asks the indexes for the newest rows of the range that may match. */
+export async function newestCandidates(
+  listing: Listing,
+  search: string,
+  range: Range,
+  withClients: boolean,
+): Promise<Candidates> {
+  const lookups = withClients ? [byText, byClient] : [byText];
+  const found = await Promise.all(
+    lookups.map(
+      async (lookup) => (await lookup(listing, search, range).execute(listing.database.query)).rows,
+    ),
+  );
+  // A lookup that reached its limit may have left out rows as late as its last one.
+  const incompleteAt = found.map((rows) => rows[MAX_CANDIDATES - 1]?.latest ?? -Infinity);
+  const from = Math.min(range.to, Math.max(range.from, ...incompleteAt.map((time) => time + 1)));
+  return { from, seqs: found.flat().flatMap(({ seq, latest }) => (latest >= from ? [seq] : [])) };
+}

@@ -1,0 +1,35 @@
+import type { Range } from '@sales-dashboard/contract/calendar';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../database';
+import { SEARCHED_TABLES, type SearchedTable } from './searchedTables';
+
+/** Which of a company's dated records are wanted. */
+export interface Listing {
+  database: Database;
+  companyId: string;
+  table: SearchedTable;
+  range: Range;
+  /** Columns and the values that they must have. An index should cover them, then the time. */
+  equal: Record<string, string>;
+  /** As typed. It is looked for in the record's `search` column and in its client's. */
+  search?: string;
+  /** Stops a long search whose answer nobody awaits any more. */
+  signal?: AbortSignal;
+}
+
+export function timeOf({ table }: Listing): RawBuilder<number> {
+  return sql.ref(`${table}.${SEARCHED_TABLES[table].at}`);
+}
+
+export function inRange(listing: Listing, { from, to }: Range): RawBuilder<SqlBool> {
+  return sql`${sql.ref(`${listing.table}.company_id`)} = ${listing.companyId}
+    and ${timeOf(listing)} >= ${from} and ${timeOf(listing)} < ${to}`;
+}
+
+/** The listing's rows in this range, whatever their text. */
+export function listedIn(listing: Listing, range: Range): RawBuilder<SqlBool> {
+  const values = Object.entries(listing.equal).map(
+    ([column, value]) => sql`${sql.ref(`${listing.table}.${column}`)} = ${value}`,
+  );
+  return sql`${sql.join([inRange(listing, range), ...values], sql` and `)}`;
+}

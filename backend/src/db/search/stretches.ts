@@ -1,0 +1,75 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { Refusal } from '../../refusal';
+import { holdsText } from '../expressions';
+import { clientsNamed, isIndexed, newestCandidates } from './candidates';
+import { listedIn, timeOf, type Listing } from './listing';
+import { SEARCHED_TABLES } from './searchedTables';
+
+export const ROWS_PER_SCAN = 2000;
+
+/** Hides a condition from the planner, so that it tests rows with it and picks no index for it. */
+function asFilter(condition: RawBuilder<unknown>): RawBuilder<SqlBool> {
+  return sql`(${condition}) is true`;
+}
+
+async function matchesAnyClient({ database, companyId, table }: Listing, search: string): Promise<boolean> {
+  if (!SEARCHED_TABLES[table].hasClient) return false;
+  const { rows } = await sql`${clientsNamed(companyId, search)} limit 1`.execute(database.query);
+  return rows.length > 0;
+}
+
+function matchesText(
+  { companyId, table }: Listing,
+  search: string,
+  withClients: boolean,
+): RawBuilder<SqlBool> {
+  const own = holdsText(`${table}.search`, search);
+  if (!withClients) return own;
+  const client = sql`${clientsNamed(companyId, search)} and clients.id = ${sql.ref(`${table}.client_id`)}`;
+  return sql`(${own} or exists (${client}))`;
+}
+
+/** Where a scan that goes back from `to` has read enough rows. */
+async function endOfScan(listing: Listing, to: number): Promise<number> {
+  const { database, table, range } = listing;
+  const { rows } = await sql<{ at: number }>`
+    select ${timeOf(listing)} as at from ${sql.table(table)}
+    where ${listedIn(listing, { from: range.from, to })}
+    order by at desc limit 1 offset ${sql.lit(ROWS_PER_SCAN - 1)}`.execute(database.query);
+  return rows[0]?.at ?? range.from;
+}
+
+/**
+ * Conditions that each select the matches of one stretch of time, newest first, and together all of
+ * them. Each is cheap to run, and other requests get their turn in between.
+ *
+ * A scan finds a common text soonest and an index a rare one, so they take turns. An index that
+ * did not reach the end is asked ever less often.
+ */
+export async function* stretchesOf(listing: Listing): AsyncGenerator<RawBuilder<SqlBool>> {
+  const { table, range, search, signal } = listing;
+  if (!search) return yield listedIn(listing, range);
+
+  const withClients = await matchesAnyClient(listing, search);
+  const matches = matchesText(listing, search, withClients);
+  let indexTurn = isIndexed(search) ? 1 : Infinity;
+
+  for (let to = range.to, scans = 0; to > range.from; await setImmediate()) {
+    if (signal?.aborted) throw new Refusal(499, { code: 'abandoned', message: 'The caller has gone' });
+    if (scans < indexTurn) {
+      const from = await endOfScan(listing, to);
+      yield sql`${listedIn(listing, { from, to })} and ${asFilter(matches)}`;
+      to = from;
+      scans += 1;
+    } else {
+      const { seqs, from } = await newestCandidates(listing, search, { from: range.from, to }, withClients);
+      if (seqs.length > 0) {
+        const wanted = asFilter(sql`${listedIn(listing, { from, to })} and ${matches}`);
+        yield sql`${sql.ref(`${table}.seq`)} in (${sql.join(seqs)}) and ${wanted}`;
+      }
+      to = from;
+      indexTurn *= 2;
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import { firstDateOf } from '@sales-dashboard/contract/calendar';
+import { useState, type ReactElement } from 'react';
+import { ChipRow, type Choice } from '@/components/ChipRow';
+import { DateRangeField, type DateRange } from '@/components/form/DateRangeField';
+import { useDeviceDay } from '@/device/deviceDay';
+import { HISTORY_IDS } from '@/testIds/history';
+
+const SCOPES: Choice<'chosen' | 'all'>[] = [
+  { value: 'chosen', label: 'Date range', testID: HISTORY_IDS.chosenDates },
+  { value: 'all', label: 'All dates', testID: HISTORY_IDS.allDates },
+];
+
+interface DateFilterProps {
+  /** Null for all dates. */
+  dates: DateRange | null;
+  onChange(dates: DateRange | null): void;
+}
+
+/** A range that runs backwards stays in the fields, with its error, and is not applied. */
+export function DateFilter({ dates, onChange }: DateFilterProps): ReactElement {
+  const { today } = useDeviceDay();
+  const [lastRange, setLastRange] = useState(dates ?? { from: firstDateOf('month', today), to: today });
+  const [backwards, setBackwards] = useState<DateRange | null>(null);
+
+  function choose(range: DateRange | null): void {
+    if (range && range.from > range.to) return setBackwards(range);
+    setBackwards(null);
+    if (range) setLastRange(range);
+    onChange(range);
+  }
+
+  return (
+    <>
+      <ChipRow
+        label="Dates"
+        choices={SCOPES}
+        chosen={dates ? 'chosen' : 'all'}
+        onChoose={(scope) => choose(scope === 'all' ? null : lastRange)}
+      />
+      {dates ? (
+        <DateRangeField
+          value={backwards ?? dates}
+          onChange={choose}
+          error={backwards ? '“From” must not be after “To”' : undefined}
+          testID={HISTORY_IDS.dates}
+        />
+      ) : null}
+    </>
+  );
+}

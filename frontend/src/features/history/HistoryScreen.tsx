@@ -1,0 +1,92 @@
+import {
+  PAYMENT_METHOD_NAMES,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '@sales-dashboard/contract/paymentMethods';
+import { useState, type ReactElement } from 'react';
+import { useRead } from '@/api/hooks';
+import { usePages } from '@/api/usePages';
+import { ChipRow, type Choice } from '@/components/ChipRow';
+import type { EmptyStateProps } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useFormats } from '@/format/useFormats';
+import { useDebounced } from '@/lib/useDebounced';
+import { HISTORY_IDS } from '@/testIds/history';
+import { DateFilter } from './DateFilter';
+import { HistoryRow } from './HistoryRow';
+import { KINDS } from './kinds';
+import { MatchTotal } from './MatchTotal';
+import { useHistoryFilter, type HistoryFilter } from './useHistoryFilter';
+
+const METHODS: Choice<PaymentMethod | undefined>[] = [
+  { value: undefined, label: 'All', testID: HISTORY_IDS.method('all') },
+  ...PAYMENT_METHODS.map((value) => ({
+    value,
+    label: PAYMENT_METHOD_NAMES[value],
+    testID: HISTORY_IDS.method(value),
+  })),
+];
+
+function emptyState({ kind, dates, method }: HistoryFilter, search: string | undefined): EmptyStateProps {
+  const { icon, title } = KINDS[kind];
+  const wider = dates ? 'Choose “All dates” to look further.' : method && 'Try another payment method.';
+  if (search)
+    return { icon: 'search-outline', title: 'Nothing matches', hint: wider ?? 'Try fewer letters.' };
+  return {
+    icon,
+    title: `No ${title.toLowerCase()} ${dates ? 'in this period' : 'yet'}`,
+    hint: wider ?? 'Records appear here as your tills and back office send them.',
+  };
+}
+
+export function HistoryScreen(): ReactElement {
+  const filter = useHistoryFilter();
+  const { kind, method, dates, bounds } = filter;
+  const formats = useFormats();
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim()) || undefined;
+
+  const input = { query: { kind, method, search, ...bounds } };
+  const options = { keepOffline: !dates && !method && !search };
+  const pages = usePages('GET /history', input, options);
+  const total = useRead('GET /history/total', input, options);
+  // A pull and the banner's Retry must bring the sum up to date with the rows.
+  const refetch = async (): ReturnType<typeof pages.refetch> =>
+    (await Promise.all([pages.refetch(), total.refetch()]))[0];
+  const rows = { ...pages, refetch };
+
+  const { title, searchLabel } = KINDS[kind];
+  const totalLabel = [search ? 'Total of matches' : 'Total', method && PAYMENT_METHOD_NAMES[method]];
+  return (
+    <Screen
+      name="history"
+      title={title}
+      subtitle={dates ? formats.dates(dates.from, dates.to) : 'All dates'}
+      query={rows}
+    >
+      <PagedList
+        testID={HISTORY_IDS.list}
+        pages={rows}
+        renderItem={(item) => <HistoryRow kind={kind} item={item} />}
+        empty={emptyState(filter, search)}
+        header={
+          <>
+            <MatchTotal kind={kind} label={totalLabel.filter(Boolean).join(' · ')} total={total} />
+            <DateFilter dates={dates} onChange={filter.chooseDates} />
+            {kind === 'sales' ? (
+              <ChipRow
+                label="Payment method"
+                choices={METHODS}
+                chosen={method}
+                onChoose={filter.chooseMethod}
+              />
+            ) : null}
+            <SearchField label={searchLabel} value={typed} onChange={setTyped} testID={HISTORY_IDS.search} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

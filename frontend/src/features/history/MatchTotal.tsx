@@ -1,0 +1,49 @@
+import { NO_VALUE } from '@sales-dashboard/contract/moneyFormat';
+import type { HistoryKind, HistoryTotal } from '@sales-dashboard/contract/routes/history';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import type { Loading } from '@/components/Loaded';
+import { useFormats, type Formats } from '@/format/useFormats';
+import { HISTORY_IDS } from '@/testIds/history';
+import { SPACE } from '@/theme/tokens';
+import { KINDS } from './kinds';
+
+function countsOf({ count, refunds }: HistoryTotal, noun: string, formats: Formats): string {
+  const counted = formats.count(count, noun);
+  if (refunds.count === 0) return counted;
+  return `${counted} · ${formats.count(refunds.count, 'refund')} (${formats.money.amount(refunds.total)})`;
+}
+
+interface MatchTotalProps {
+  kind: HistoryKind;
+  label: string;
+  total: Loading<HistoryTotal>;
+}
+
+/** It keeps its height while it loads, so that the search field under it stays still. */
+export function MatchTotal({ kind, label, total: { data, error } }: MatchTotalProps): ReactElement {
+  const formats = useFormats();
+  const { noun, includes } = KINDS[kind];
+  const awaited = error ? 'Could not add these up' : 'Adding up…';
+  return (
+    <Card style={styles.card}>
+      <AppText face="overline" tone="muted">
+        {label}
+      </AppText>
+      <Figure size={28} tone={data ? 'text' : 'muted'} testID={data && HISTORY_IDS.total}>
+        {data ? formats.money.amount(data.total) : NO_VALUE}
+      </Figure>
+      <AppText face="strong" tone="secondary" testID={data && HISTORY_IDS.count}>
+        {data ? countsOf(data, noun, formats) : awaited}
+      </AppText>
+      <AppText face="caption" tone="muted" testID={HISTORY_IDS.includes}>
+        {includes}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE[1] } });

@@ -1,0 +1,75 @@
+import { PAYMENT_METHOD_NAMES } from '@sales-dashboard/contract/paymentMethods';
+import type { SaleDetail } from '@sales-dashboard/contract/routes/history';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/hooks';
+import { Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Fact, KeyFigure } from '@/components/Facts';
+import { ListRow } from '@/components/ListRow';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useFormats } from '@/format/useFormats';
+import { HISTORY_IDS } from '@/testIds/history';
+import { SALE_MARKS } from './saleLook';
+
+const SHAPE = [96, 180];
+
+function SaleFacts({ sale }: { sale: SaleDetail }): ReactElement {
+  const { money, dateTime, number } = useFormats();
+  const { client, user, lines } = sale;
+  const mark = SALE_MARKS[sale.status];
+  return (
+    <>
+      <KeyFigure
+        label={mark?.label ?? 'Total'}
+        value={money.amount(sale.total)}
+        tone={mark?.amountTone}
+        note={mark?.meaning}
+        testID={HISTORY_IDS.saleTotal}
+      />
+      <Card>
+        <Fact label="Number" value={sale.number} />
+        <Fact label="Date" value={dateTime(sale.paidAt)} />
+        <Fact label="Payment method" value={PAYMENT_METHOD_NAMES[sale.paymentMethod]} />
+        <Fact label="Client" value={client?.name ? null : client?.id} />
+        <Fact label="User" value={user?.name ?? user?.id} />
+        <Fact label="Location" value={sale.location} />
+        <Fact label="Reference" value={sale.id === sale.number ? null : sale.id} />
+      </Card>
+      {client?.name ? (
+        <ListRow
+          title={client.name}
+          detail="Client statement"
+          onPress={() => router.push({ pathname: '/client/[id]', params: { id: client.id } })}
+        />
+      ) : null}
+      {lines.length > 0 ? <Heading>Items</Heading> : null}
+      {lines.map(({ product, qty, unitPrice, amount }, position) => (
+        <ListRow
+          key={position}
+          testID={HISTORY_IDS.saleLine(position)}
+          icon="cube-outline"
+          title={product.name ?? product.id}
+          detail={`${number(qty)} × ${money.amount(unitPrice)}`}
+          amount={money.amount(amount)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SaleScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const sale = useRead('GET /history/sales/:id', { params: { id } });
+  return (
+    <Screen name="sale" title="Sale" query={sale}>
+      <ScrollBody onRefresh={sale.refetch}>
+        <Loaded query={sale} skeleton={SHAPE}>
+          {(data) => <SaleFacts sale={data} />}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

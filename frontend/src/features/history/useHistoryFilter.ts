@@ -1,0 +1,44 @@
+import { rangeOfDates, toIso } from '@sales-dashboard/contract/calendar';
+import { calendarDate, EARLIEST_INSTANT, LATEST_INSTANT } from '@sales-dashboard/contract/fields';
+import type { PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+import { historyKind, type HistoryKind } from '@sales-dashboard/contract/routes/history';
+import { paymentMethod } from '@sales-dashboard/contract/routes/sales';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { DateRange } from '@/components/form/DateRangeField';
+import { useDeviceDay } from '@/device/deviceDay';
+
+export interface HistoryFilter {
+  kind: HistoryKind;
+  method: PaymentMethod | undefined;
+  /** Null for all dates. */
+  dates: DateRange | null;
+  /** The instants that bound those dates on this device. */
+  bounds: { from?: string; to?: string };
+  chooseMethod(method: PaymentMethod | undefined): void;
+  chooseDates(dates: DateRange | null): void;
+}
+
+/** A bound beyond the years that records can have excludes nothing, so it is left out. */
+function boundAt(instant: number): string | undefined {
+  return instant >= EARLIEST_INSTANT && instant < LATEST_INSTANT ? toIso(instant) : undefined;
+}
+
+/** The filter lives in the screen's address, so a reload keeps it. A part that is not valid is ignored. */
+export function useHistoryFilter(): HistoryFilter {
+  const params = useLocalSearchParams();
+  const { zone } = useDeviceDay();
+  const kind = historyKind.safeParse(params.kind).data ?? 'sales';
+  const from = calendarDate.safeParse(params.from).data;
+  const to = calendarDate.safeParse(params.to).data;
+  const dates = from && to && from <= to ? { from, to } : null;
+  const range = dates && rangeOfDates(dates.from, dates.to, zone);
+
+  return {
+    kind,
+    method: kind === 'sales' ? paymentMethod.safeParse(params.method).data : undefined,
+    dates,
+    bounds: range ? { from: boundAt(range.from), to: boundAt(range.to) } : {},
+    chooseMethod: (method) => router.setParams({ method }),
+    chooseDates: (chosen) => router.setParams({ from: chosen?.from, to: chosen?.to }),
+  };
+}
