@@ -24,7 +24,7 @@ export const HistoryRow = memo(function HistoryRow({ kind, item }: HistoryRowPro
     <ListRow
       testID={HISTORY_IDS.row(id)}
       icon={sale ? METHOD_ICONS[sale.paymentMethod] : KINDS[kind].icon}
-      title={title}
+      title={title || KINDS[kind].title}
       detail={party ? `${party}\n${dateTime(at)}` : dateTime(at)}
       amount={money.amount(amount)}
       amountTone={mark?.amountTone}
