@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, type Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -37,7 +37,14 @@ interface KeyFigureProps {
 }
 
 /** The one large figure at the top of a list or a detail screen. */
-export function KeyFigure({ label, value, tone, note, testID }: KeyFigureProps): ReactElement {
+export function KeyFigure({
+  label,
+  value,
+  tone,
+  note,
+  testID,
+  children,
+}: PropsWithChildren<KeyFigureProps>): ReactElement {
   return (
     <Card style={styles.keyFigure}>
       <AppText face="overline" tone="muted">
@@ -51,6 +58,7 @@ export function KeyFigure({ label, value, tone, note, testID }: KeyFigureProps):
           {note}
         </AppText>
       ) : null}
+      {children ? <View style={styles.breakdown}>{children}</View> : null}
     </Card>
   );
 }
@@ -59,5 +67,6 @@ const styles = StyleSheet.create({
   fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE[3] },
   label: { flexShrink: 1, maxWidth: '100%' },
   value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
+  breakdown: { gap: SPACE[2], marginTop: SPACE[2] },
   keyFigure: { gap: SPACE[1] },
 });

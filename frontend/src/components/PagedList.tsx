@@ -12,6 +12,8 @@ interface PagedListProps<Item> {
   empty: EmptyStateProps;
   /** Filters and totals, which scroll with the list. */
   header?: ReactElement;
+  /** Refetches what the header reads, so that a pull refreshes that too. */
+  alsoRefresh?(): Promise<unknown>;
   testID?: string;
 }
 
@@ -21,6 +23,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  alsoRefresh,
   testID,
 }: PagedListProps<Item>): ReactElement {
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = pages;
@@ -44,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="none"
-      refreshControl={usePullToRefresh(pages.refetch)}
+      refreshControl={usePullToRefresh(() => Promise.all([pages.refetch(), alsoRefresh?.()]))}
       contentContainerStyle={BODY_STYLES.content}
       ListHeaderComponent={header && <View style={{ gap: SPACE[3] }}>{header}</View>}
       ListEmptyComponent={<Loaded query={pages}>{() => <EmptyState {...empty} />}</Loaded>}

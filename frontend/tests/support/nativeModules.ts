@@ -22,7 +22,10 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
   getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
-  setItemAsync: mockChange('keychain.set', (key, value) => mockPhone.keychain.set(key, value)),
+  setItemAsync: mockChange('keychain.set', (key, value, { keychainAccessible }) => {
+    mockPhone.keychain.set(key, value);
+    mockPhone.keychainAccess = keychainAccessible;
+  }),
   deleteItemAsync: mockChange('keychain.delete', (key) => mockPhone.keychain.delete(key)),
 }));
 

@@ -2,6 +2,7 @@
 function blankPhone() {
   return {
     keychain: new Map<string, string>(),
+    keychainAccess: '',
     storage: new Map<string, string>(),
     clipboard: '',
     notificationsAllowed: true,
