@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { sharedServer } from '../testing/sharedServer';
 import { totalsFor } from '../ledger/readTotals';
 import { countPosition } from '../ledger/buckets';
 import { writeCompany } from '../ledger/companyWrite';
+import { readPdf } from '../testing/readFiles';
+import { sharedServer } from '../testing/sharedServer';
 
 const server = await sharedServer();
 const line = (rest = {}) => ({
@@ -211,6 +212,30 @@ describe('invoices', () => {
     expect(await numbers({ type: 'invoice', search: 'f-3' })).toEqual(['F-30', 'F-3']);
     const { nextCursor } = await admin.call('GET /documents', { query: { type: 'invoice' } });
     expect(await numbers({ type: 'invoice', cursor: nextCursor })).toEqual(['F-0']);
+  });
+});
+
+describe('the PDF', () => {
+  test('has the client, the lines and the same 13.97 of tax', async () => {
+    const { admin, create } = await shop();
+    await create(draft('a', { lines: [line({ description: 'Чай', qty: '2.5', unitPrice: '56' })] }));
+    const reply = await admin.send('GET /documents/:id/pdf', { params: { id: 'a' } });
+    expect(reply.headers['content-disposition']).toContain('Quote-Q-0001.pdf');
+    const [page] = await readPdf(reply.rawPayload);
+    expect(page).toContain('Núñez Catering');
+    expect(page).toMatch(/Чай 2.5 \$56.00 9.975% \$140.00/);
+    expect(page).toMatch(/Subtotal \$140.00\sTax \$13.97\sTotal \$153.97/);
+  });
+
+  test("of a cancelled invoice says so, on the company's date and in the reader's numbers", async () => {
+    const { admin, issue } = await shop({ timezone: 'Pacific/Kiritimati', currency: 'EUR' });
+    await issue(invoice('a', { status: 'cancelled' }));
+    const reply = await admin.send('GET /documents/:id/pdf', {
+      params: { id: 'a' },
+      query: { locale: 'de-DE' },
+    });
+    const [page] = await readPdf(reply.rawPayload);
+    for (const text of ['Cancelled', '2025-03-24', 'Total 110,00 €']) expect(page).toContain(text);
   });
 });
 

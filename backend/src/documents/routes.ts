@@ -1,6 +1,8 @@
 import { readChanges } from '../db/changeFeed';
+import { sendTable } from '../files/sendFile';
 import { route, type Api } from '../http/route';
 import { writeCompany } from '../ledger/companyWrite';
+import { documentTable } from './documentTable';
 import { createDraft, deleteDraft, editDraft, setStatus } from './drafts';
 import { saveInvoices } from './invoices';
 import { listDocuments, loadDocument, loadDocuments } from './readDocuments';
@@ -13,6 +15,11 @@ export function documentsApi(api: Api): void {
   route(api, 'GET /documents/:id', ({ database, company, params }) =>
     database.snapshot((trx) => loadDocument(trx, company, params.id)),
   );
+
+  route(api, 'GET /documents/:id/pdf', async ({ database, company, params, query, reply }) => {
+    const table = await database.snapshot((trx) => documentTable(trx, company, params.id));
+    await sendTable(reply, { name: table.title, format: 'pdf' }, { ...table, locale: query.locale });
+  });
 
   route(api, 'POST /documents', ({ database, company, body }) =>
     writeCompany(database, company.id, (write) => createDraft(write, body)),

@@ -16,6 +16,7 @@ import {
   requiredText,
   searchQuery,
 } from '../fields';
+import { localeTag } from '../fileFields';
 import { decimalsIn, TAX_RATE_SCALE, tooManyDecimals } from '../money';
 import type { RouteTable } from './define';
 
@@ -104,6 +105,11 @@ export const documentRoutes = {
     reply: pageOf(documentSummary),
   },
   'GET /documents/:id': { summary: 'One document, with its lines', params: idParams, reply: documentDetail },
+  'GET /documents/:id/pdf': {
+    summary: "The document as a PDF, dated in the company's zone",
+    params: idParams,
+    query: z.object({ locale: localeTag }),
+  },
   'POST /documents': {
     summary: 'Adds a draft and numbers it. The caller makes its id, so that a retry saves once',
     body: draftFields.extend({ id: recordId, type: draftType }),

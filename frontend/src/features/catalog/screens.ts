@@ -1,1 +1,2 @@
 export { CatalogScreen } from './CatalogScreen';
+export { ProductFormScreen } from './ProductFormScreen';

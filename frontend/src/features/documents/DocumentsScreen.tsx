@@ -1,6 +1,92 @@
-import type { ReactElement } from 'react';
+import { DOCUMENT_NAMES, DOCUMENT_TYPES, type DocumentType } from '@sales-dashboard/contract/documents';
+import type { DocumentSummary } from '@sales-dashboard/contract/routes/documents';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { usePages } from '@/api/usePages';
+import { AddButton } from '@/components/ActionButton';
+import { ChipRow } from '@/components/ChipRow';
+import type { EmptyStateProps } from '@/components/EmptyState';
+import type { IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { NO_MATCHES } from '@/components/Picker';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useFormats } from '@/format/useFormats';
+import { useSearch } from '@/lib/useSearch';
+import { DOCUMENT_IDS } from '@/testIds/documents';
+import { StatusBadge } from './StatusBadge';
+
+const ICONS: Record<DocumentType, IconName> = {
+  quote: 'document-text-outline',
+  delivery: 'cube-outline',
+  invoice: 'receipt-outline',
+};
+
+const TABS = DOCUMENT_TYPES.map((type) => ({
+  value: type,
+  label: `${DOCUMENT_NAMES[type]}s`,
+  testID: DOCUMENT_IDS.tab(type),
+}));
+
+function noneYet(type: DocumentType): EmptyStateProps {
+  return {
+    icon: ICONS[type],
+    title: `No ${DOCUMENT_NAMES[type].toLowerCase()}s yet`,
+    hint: type === 'invoice' ? 'They appear here as your back office issues them.' : 'Tap + to write one.',
+  };
+}
+
+function DocumentRow({ document }: { document: DocumentSummary }): ReactElement {
+  const { money, date, dayOf } = useFormats();
+  const { id, type, number, clientName, issuedAt, tax, total, status } = document;
+  return (
+    <ListRow
+      testID={DOCUMENT_IDS.row(id)}
+      icon={ICONS[type]}
+      title={clientName}
+      detail={`${number} · ${date(dayOf(issuedAt))}\nIncludes ${money.amount(tax)} tax`}
+      amount={money.amount(total)}
+      note={<StatusBadge status={status} />}
+      onPress={() => router.navigate({ pathname: '/document/[id]', params: { id } })}
+    />
+  );
+}
 
 export function DocumentsScreen(): ReactElement {
-  return <Screen name="documents" title="Documents" />;
+  const [type, setType] = useState<DocumentType>('quote');
+  const search = useSearch();
+  const pages = usePages(
+    'GET /documents',
+    { query: { type, search: search.term } },
+    { keepOffline: !search.term },
+  );
+
+  const add = type !== 'invoice' && (
+    <AddButton
+      label={`New ${DOCUMENT_NAMES[type].toLowerCase()}`}
+      testID={DOCUMENT_IDS.add}
+      onPress={() => router.navigate({ pathname: '/document-form', params: { type } })}
+    />
+  );
+  return (
+    <Screen name="documents" title="Documents" query={pages} actions={add}>
+      <PagedList
+        pages={pages}
+        header={
+          <>
+            <ChipRow label="Type of document" choices={TABS} chosen={type} onChoose={setType} />
+            <SearchField
+              label="Search by number or client"
+              value={search.typed}
+              onChange={search.setTyped}
+              testID={DOCUMENT_IDS.search}
+            />
+          </>
+        }
+        renderItem={(document) => <DocumentRow document={document} />}
+        empty={search.term ? NO_MATCHES : noneYet(type)}
+      />
+    </Screen>
+  );
 }

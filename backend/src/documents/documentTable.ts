@@ -1,0 +1,48 @@
+import { documentTitle, STATUS_NAMES } from '@sales-dashboard/contract/documents';
+import { QUANTITY_SCALE, TAX_RATE_SCALE, toMinor } from '@sales-dashboard/contract/money';
+import { namedZone } from '@sales-dashboard/contract/namedZone';
+import { findClient } from '../clients';
+import type { Trx } from '../db/database';
+import type { Table } from '../files/table';
+import type { CompanyRow } from '../ledger/companyWrite';
+import { loadDocument } from './readDocuments';
+
+/** A document as its client receives it. Its date is the company's, whoever shares it from where. */
+export async function documentTable(trx: Trx, company: CompanyRow, id: string): Promise<Table> {
+  const document = await loadDocument(trx, company, id);
+  const client = await findClient(trx, company.id, document.clientId);
+  const amount = (decimal: string): bigint => toMinor(decimal, company.scale);
+  const rows = document.lines.map((line) => [
+    line.description,
+    toMinor(line.qty, QUANTITY_SCALE),
+    amount(line.unitPrice),
+    toMinor(line.taxRate, TAX_RATE_SCALE),
+    amount(line.net),
+  ]);
+
+  return {
+    title: documentTitle(document),
+    company,
+    zone: namedZone(company.timezone),
+    facts: [
+      { title: 'Client', value: client.name },
+      { title: 'Tax ID', value: client.taxId },
+      { title: 'Date', kind: 'date', value: Date.parse(document.issuedAt) },
+      // A draft is shared before it is marked sent, so its client is not told that it is one.
+      { title: 'Status', value: document.status === 'cancelled' ? STATUS_NAMES.cancelled : null },
+    ],
+    columns: [
+      { title: 'Description' },
+      { title: 'Quantity', kind: 'quantity' },
+      { title: 'Unit price', kind: 'amount' },
+      { title: 'Tax rate', kind: 'percent' },
+      { title: 'Amount', kind: 'amount' },
+    ],
+    rows: [rows],
+    totals: () => [
+      { title: 'Subtotal', kind: 'amount', value: amount(document.subtotal) },
+      { title: 'Tax', kind: 'amount', value: amount(document.tax) },
+      { title: 'Total', kind: 'amount', value: amount(document.total) },
+    ],
+  };
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { LoadFailure, Skeleton, type Loading } from '../Loaded';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScrollBody';
+
+interface LoadedFormProps<Data> {
+  name: string;
+  title: string;
+  query: Loading<Data> & { isFetchedAfterMount: boolean };
+  children(data: Data): ReactElement;
+}
+
+/** A form takes its starting values once, so it waits for the server rather than start from the cache. */
+export function LoadedForm<Data>({ name, title, query, children }: LoadedFormProps<Data>): ReactElement {
+  if (query.isFetchedAfterMount && query.data !== undefined) return children(query.data);
+  return (
+    <Screen name={name} title={title} exit="close">
+      <ScrollBody>
+        {query.error ? (
+          <LoadFailure error={query.error} onRetry={() => void query.refetch()} />
+        ) : (
+          <Skeleton />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

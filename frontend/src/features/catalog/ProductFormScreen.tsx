@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nanoid } from '@reduxjs/toolkit';
+import { productFields, type Product, type ProductFields } from '@sales-dashboard/contract/routes/products';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useRead } from '@/api/hooks';
+import { useWrite } from '@/api/useWrite';
+import { ActionButton } from '@/components/ActionButton';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { NumberField, TextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { LoadedForm } from '@/components/form/LoadedForm';
+import { errorsInto } from '@/components/form/serverErrors';
+import { showToast } from '@/components/toast';
+import { CATALOG_IDS } from '@/testIds/documents';
+
+const SCREEN = 'product-form';
+const EDIT_TITLE = 'Edit product';
+const BLANK: ProductFields = { name: '', sku: '', category: '', price: '', stock: '0', minStock: '0' };
+
+function ProductForm({ product }: { product?: Product }): ReactElement {
+  const [id] = useState(() => product?.id ?? nanoid());
+  const [finished, setFinished] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const form = useForm<ProductFields>({
+    resolver: zodResolver(productFields),
+    defaultValues: product ?? BLANK,
+  });
+  const { isDirty, dirtyFields } = form.formState;
+
+  const finish = (message: string): void => {
+    showToast(message);
+    setFinished(true);
+  };
+  const outcomes = { onDone: () => finish('Product saved'), onFieldErrors: errorsInto(form) };
+  const create = useWrite('POST /products', outcomes);
+  const update = useWrite('PATCH /products/:id', outcomes);
+  const remove = useWrite('DELETE /products/:id', { onDone: () => finish('Product deleted') });
+
+  const save = form.handleSubmit((values) => {
+    if (!product) return create.run({ body: { ...values, id } });
+    // Only what was edited, so that a new price does not put back the stock of ten minutes ago.
+    const edited = Object.entries(values).filter(([name]) => dirtyFields[name as keyof ProductFields]);
+    update.run({ params: { id }, body: Object.fromEntries(edited) });
+  });
+  const field = (
+    name: keyof ProductFields,
+  ): { control: typeof form.control; name: typeof name; testID: string } => ({
+    control: form.control,
+    name,
+    testID: CATALOG_IDS.field(name),
+  });
+
+  return (
+    <FormScreen
+      name={SCREEN}
+      title={product ? EDIT_TITLE : 'New product'}
+      dirty={isDirty}
+      saving={create.running || update.running}
+      finished={finished}
+      onSave={() => void save()}
+      saveTestID={CATALOG_IDS.save}
+    >
+      <TextField {...field('name')} label="Name" />
+      <TextField {...field('sku')} label="SKU" autoCapitalize="characters" autoCorrect={false} />
+      <TextField {...field('category')} label="Category" />
+      <NumberField {...field('price')} label="Price" hint="Before tax" />
+      <NumberField {...field('stock')} label="Stock" selectTextOnFocus />
+      <NumberField
+        {...field('minStock')}
+        label="Minimum stock"
+        hint="At this or below, stock is low"
+        selectTextOnFocus
+      />
+      {product ? (
+        <ActionButton
+          kind="danger"
+          needsServer
+          busy={remove.running}
+          onPress={() => setDeleting(true)}
+          testID={CATALOG_IDS.delete}
+        >
+          Delete
+        </ActionButton>
+      ) : null}
+      <ConfirmDialog
+        visible={deleting}
+        title={`Delete ${product?.name}?`}
+        message="This cannot be undone. A product that is on a document or a sale cannot be deleted."
+        confirmLabel="Delete"
+        confirmTestID={CATALOG_IDS.deleteConfirm}
+        onConfirm={() => remove.run({ params: { id } })}
+        onClose={() => setDeleting(false)}
+      />
+    </FormScreen>
+  );
+}
+
+function EditProduct({ id }: { id: string }): ReactElement {
+  return (
+    <LoadedForm name={SCREEN} title={EDIT_TITLE} query={useRead('GET /products/:id', { params: { id } })}>
+      {(product) => <ProductForm product={product} />}
+    </LoadedForm>
+  );
+}
+
+export function ProductFormScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <EditProduct key={id} id={id} /> : <ProductForm />;
+}

@@ -1,0 +1,65 @@
+import { DOCUMENT_NAMES, STATUS_NAMES } from '@sales-dashboard/contract/documents';
+import type { DocumentDetail } from '@sales-dashboard/contract/routes/documents';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRead } from '@/api/hooks';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Facts';
+import { ListRow } from '@/components/ListRow';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useFormats } from '@/format/useFormats';
+import { DOCUMENT_IDS } from '@/testIds/documents';
+import { DocumentActions } from './DocumentActions';
+import { Sums } from './Sums';
+
+function DocumentBody({ document }: { document: DocumentDetail }): ReactElement {
+  const { money, number, dateTime } = useFormats();
+  return (
+    <>
+      <ListRow
+        title={document.clientName}
+        detail="Client"
+        onPress={() => router.navigate({ pathname: '/client/[id]', params: { id: document.clientId } })}
+      />
+      <Card>
+        <Fact label="Status" value={STATUS_NAMES[document.status]} testID={DOCUMENT_IDS.status} />
+        <Fact label="Date" value={dateTime(document.issuedAt)} />
+      </Card>
+      <Card title="Lines">
+        {document.lines.map(({ description, qty, unitPrice, taxRate, net }, position) => (
+          <View key={position}>
+            <AppText face="strong">{description}</AppText>
+            <Fact
+              label={`${number(qty)} × ${money.amount(unitPrice)} · ${number(taxRate)}% tax`}
+              value={money.amount(net)}
+            />
+          </View>
+        ))}
+      </Card>
+      <Sums sums={document} testIdOf={DOCUMENT_IDS.sum} />
+      <DocumentActions document={document} />
+    </>
+  );
+}
+
+export function DocumentScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /documents/:id', { params: { id } });
+  const { data } = query;
+  return (
+    <Screen
+      name="document"
+      title={data ? DOCUMENT_NAMES[data.type] : 'Document'}
+      subtitle={data?.number}
+      query={query}
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        <Loaded query={query}>{(document) => <DocumentBody document={document} />}</Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

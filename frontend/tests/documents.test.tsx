@@ -1,0 +1,55 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { withApp } from './support/app';
+
+const { standIn, signIn } = withApp();
+const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
+const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
+
+beforeAll(async () => {
+  await standIn.write('harbour', '/back-office/clients', { clients: [{ id: 'birch', name: 'Birch Hotel' }] });
+  await standIn.write('harbour', '/back-office/products', {
+    products: [{ id: 'urn', name: 'Tea urn', sku: 'U-1', category: 'Equipment', price: '70' }],
+  });
+});
+
+test('the catalog filters by category, refuses a duplicate SKU and adds a product', async () => {
+  await signIn('owner@example.com', '/catalog');
+  await press('catalog-category');
+  fireEvent.press(await screen.findByText('Equipment'));
+  await shows('product-row-urn', /\$70\.00.*Out of stock/);
+
+  await press('product-add');
+  for (const [field, text] of Object.entries({
+    name: 'Kettle',
+    sku: 'u-1',
+    category: 'Equipment',
+    price: '1,250.50',
+  })) {
+    await type(`product-${field}`, text);
+  }
+  await press('product-save');
+  await screen.findByText('This SKU is already used by "Tea urn"');
+  await type('product-sku', 'K-1');
+  await press('product-save');
+  await screen.findByText('$1,250.50');
+});
+
+test('a quote is written, opened and deleted', async () => {
+  await signIn('owner@example.com', '/documents');
+  await press('document-add');
+  await press('document-client');
+  fireEvent.press(await screen.findByText('Birch Hotel'));
+  await press('document-add-product');
+  await press('product-row-urn');
+  await type('line-0-qty', '2');
+  await type('line-0-tax-rate', '9.975');
+  await shows('draft-tax', '$13.97');
+  await press('document-save');
+
+  await press(/^document-row-/);
+  await shows('document-total', '$153.97');
+  await press('document-delete');
+  await press('document-delete-confirm');
+  await screen.findByText('No quotes yet');
+});
