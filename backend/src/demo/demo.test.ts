@@ -1,0 +1,105 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DAY, HOUR } from '@sales-dashboard/contract/calendar';
+import { namedZone } from '@sales-dashboard/contract/namedZone';
+import { routes } from '@sales-dashboard/contract/routes/index';
+import { afterEach, expect, test, vi } from 'vitest';
+import { Demo } from './demo';
+import { claimFolder, saveProgress } from './folder';
+import { recordsWhen } from './records';
+import { COFFEE_SHOP } from './shops';
+import { Timeline } from './timeline';
+
+const NOW = Date.parse('2025-03-19T15:00:00Z');
+const shop = { ...COFFEE_SHOP, zone: namedZone('UTC'), openedOn: '2024-03-19', staffIds: ['a', 'b'] };
+const OPENING = Date.parse(shop.openedOn);
+
+const folders = [];
+function newFolder() {
+  folders.push(mkdtempSync(join(tmpdir(), 'sales-demo-')));
+  return folders.at(-1);
+}
+afterEach(() => {
+  vi.useRealTimers();
+  for (const folder of folders.splice(0)) rmSync(folder, { recursive: true });
+});
+
+const year = new Timeline(shop, OPENING).advance(NOW);
+const countWhere = (holds) => year.sales.filter(({ paidAt }) => holds(new Date(paidAt))).length;
+
+test('trade follows the hour, the weekday and the season', () => {
+  const inHour = (hour) => countWhere((time) => time.getUTCHours() === hour);
+  const onWeekday = (day) => countWhere((time) => time.getUTCDay() === day);
+  const inMonth = (month) => countWhere((time) => time.getUTCMonth() === month);
+  expect(inHour(8)).toBeGreaterThan(10 * inHour(3));
+  expect(onWeekday(6)).toBeGreaterThan(1.3 * onWeekday(1));
+  expect(inMonth(11)).toBeGreaterThan(1.3 * inMonth(0));
+});
+
+test('it has every method, some voids and refunds, and nothing in the future', () => {
+  expect(new Set(year.sales.map((sale) => sale.paymentMethod)).size).toBe(4);
+  expect(year.sales.filter((sale) => sale.voided).length).toBeGreaterThan(50);
+  expect(year.sales.filter((sale) => sale.total.startsWith('-')).length).toBeGreaterThan(50);
+  expect(Object.values(recordsWhen([year], (at) => at > NOW)).flat()).toEqual([]);
+});
+
+test('its sales are ones that the API would accept', () => {
+  const sales = year.sales
+    .slice(-1000)
+    .map((sale) => ({ ...sale, paidAt: new Date(sale.paidAt).toISOString() }));
+  expect(routes['POST /sales'].body.safeParse({ sales }).error).toBeUndefined();
+});
+
+test('stopping and starting again loses and repeats nothing', () => {
+  const stoppedAt = NOW - 9 * DAY - 5 * HOUR;
+  const parts = [new Timeline(shop, OPENING).advance(stoppedAt), new Timeline(shop, stoppedAt).advance(NOW)];
+  const idsOf = (records) => Object.values(records).map((list) => list.map(({ id }) => id).sort());
+  expect(idsOf(recordsWhen(parts, () => true))).toEqual(idsOf(year));
+});
+
+test('restarted nine days later, it fills the gap and keeps selling', async () => {
+  vi.useFakeTimers({ toFake: ['Date'], now: NOW });
+  const folder = newFolder();
+  await (await Demo.open(folder)).database.close();
+
+  vi.setSystemTime(NOW + 9 * DAY);
+  const onFill = vi.fn();
+  const demo = await Demo.open(folder, { onFill });
+  const salesBetween = async (from, to) =>
+    (
+      await demo.database.query
+        .selectFrom('sales')
+        .select('id')
+        .where('company_id', '=', 'demo-coffee')
+        .where('paid_at', '>', from)
+        .where('paid_at', '<=', to)
+        .execute()
+    ).length;
+  expect(onFill).not.toHaveBeenCalled();
+  for (const day of [-730, -365, -1, 0, 1, 2, 3, 4, 5, 6, 7, 8])
+    expect(await salesBetween(NOW + day * DAY, NOW + (day + 1) * DAY)).toBeGreaterThan(25);
+
+  vi.setSystemTime(Date.now() + 10_000);
+  await demo.tick();
+  expect(await salesBetween(NOW + 9 * DAY, Date.now())).toBeGreaterThan(0);
+  await demo.database.close();
+});
+
+test("a folder that holds someone's data is refused, even with --reset", () => {
+  const folder = newFolder();
+  writeFileSync(join(folder, 'sales.db'), 'real');
+  expect(() => claimFolder(folder, true)).toThrow("not the demo's");
+  expect(readFileSync(join(folder, 'sales.db'), 'utf8')).toBe('real');
+});
+
+test.each([
+  ['a filling that was cut short', null, false],
+  ['--reset', { openedOn: shop.openedOn, writtenUpTo: NOW }, true],
+])('after %s it starts from nothing', (_, progress, reset) => {
+  const folder = newFolder();
+  saveProgress(folder, progress);
+  writeFileSync(join(folder, 'sales.db'), 'old');
+  expect(claimFolder(folder, reset)).toBeNull();
+  expect(() => readFileSync(join(folder, 'sales.db'))).toThrow('ENOENT');
+});
