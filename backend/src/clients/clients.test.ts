@@ -93,10 +93,19 @@ describe('deleting', () => {
   test.each([
     ['sales', 'POST /sales', { paidAt: at, total: '1', paymentMethod: 'cash' }],
     ['receivables', 'POST /back-office/receivables', { amount: '1', dueDate: '2025-03-23' }],
+    [
+      'documents',
+      'POST /back-office/invoices',
+      {
+        number: 'F-1',
+        issuedAt: at,
+        lines: [{ description: 'Tea', qty: '1', unitPrice: '1', taxRate: '0' }],
+      },
+    ],
   ])('is refused for a client with %s', async (kind, route, record) => {
     const { admin, till, post, read } = await shop();
     await post(NUNEZ);
-    await till.call(route, { body: { [kind]: [{ id: '1', clientId: 'n', ...record }] } });
+    await till.call(route, { body: { [route.split('/').at(-1)]: [{ id: '1', clientId: 'n', ...record }] } });
     const reply = await admin.send('DELETE /clients/:id', { params: { id: 'n' } });
     expect([reply.statusCode, reply.json().message]).toEqual([
       409,

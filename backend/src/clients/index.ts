@@ -1,3 +1,3 @@
-export { findClient } from './readClients';
+export { clientsOf, findClient } from './readClients';
 export { clientsApi } from './routes';
 export { saveClients } from './saveClients';

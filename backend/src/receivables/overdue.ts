@@ -4,9 +4,11 @@ import type { Queries } from '../db/database';
 import { exactSum } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
+export const isPending = sql<SqlBool>`receivables.paid < receivables.amount`;
+
 /** An item due today is not overdue yet. */
 export function isOverdue(today: CalendarDate): RawBuilder<SqlBool> {
-  return sql`receivables.due_date < ${today} and receivables.paid < receivables.amount`;
+  return sql`receivables.due_date < ${today} and ${isPending}`;
 }
 
 export const stillOwed = sql<number>`receivables.amount - receivables.paid`;

@@ -1,5 +1,21 @@
 import { z } from 'zod';
-import { batchOf, batchOutcome, calendarDate, instant, nonNegativeDecimal, recordId } from '../fields';
+import {
+  text,
+  amountOut,
+  dateOut,
+  idParams,
+  instantOut,
+  pageOf,
+  pageQuery,
+  batchOf,
+  batchOutcome,
+  calendarDate,
+  instant,
+  nonNegativeDecimal,
+  recordId,
+} from '../fields';
+import { fileFormat, localeTag } from '../fileFields';
+import { client } from './clients';
 import type { RouteTable } from './define';
 
 export const incomingReceivable = z.object({
@@ -23,7 +39,81 @@ export const incomingPayment = z.object({
 });
 export type IncomingPayment = z.output<typeof incomingPayment>;
 
+const asOf = z.object({ today: calendarDate.describe("The device's date, which decides what is overdue") });
+
+const overdueClient = z.object({
+  id: z.string(),
+  name: z.string(),
+  overdue: amountOut,
+  itemCount: z.int(),
+  daysOverdue: z.int().describe('Of its oldest overdue item'),
+});
+
+const documentReference = {
+  documentId: z.string().nullable(),
+  documentNumber: z.string().nullable().describe('Null unless that document is on record'),
+};
+
+const statementEntry = z.object({
+  id: z.string().describe('Its kind and id, such as "payment:42"'),
+  kind: z.enum(['charge', 'payment']),
+  date: instantOut,
+  amount: amountOut.describe('Negative for a payment'),
+  balance: amountOut.describe('What the client owed after this entry'),
+  ...documentReference,
+});
+export type StatementEntry = z.infer<typeof statementEntry>;
+
+const pendingItem = z.object({
+  id: z.string(),
+  amount: amountOut,
+  paid: amountOut,
+  owed: amountOut,
+  dueDate: dateOut,
+  daysOverdue: z.int().describe('0 until the day after its due date'),
+  ...documentReference,
+});
+export type PendingItem = z.infer<typeof pendingItem>;
+
 export const receivableRoutes = {
+  'GET /receivables': {
+    summary: 'The total overdue, and the clients who owe it, largest first',
+    query: pageQuery.extend(asOf.shape),
+    reply: pageOf(overdueClient).extend({ today: dateOut, total: amountOut, clientCount: z.int() }),
+  },
+  'GET /clients/:id/balance': {
+    summary: 'What a client was charged, has paid and still owes',
+    params: idParams,
+    query: asOf,
+    reply: z.object({
+      client,
+      charged: amountOut,
+      paid: amountOut,
+      balance: amountOut.describe('Negative when the client is in credit'),
+      overdue: amountOut,
+    }),
+  },
+  'GET /clients/:id/statement': {
+    summary: "A client's charges and payments, newest first, with the running balance",
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(statementEntry),
+  },
+  'GET /clients/:id/statement/file': {
+    summary: "A client's statement as a PDF or an Excel workbook",
+    params: idParams,
+    query: asOf.extend({
+      format: fileFormat,
+      timeZone: text(100).describe('The IANA zone that entries are dated in'),
+      locale: localeTag,
+    }),
+  },
+  'GET /clients/:id/pending': {
+    summary: "A client's receivables that are not fully paid, the earliest due first",
+    params: idParams,
+    query: pageQuery.extend(asOf.shape),
+    reply: pageOf(pendingItem),
+  },
   'POST /back-office/receivables': {
     summary: 'Records what known clients were charged. A known id updates that receivable',
     access: 'key',
