@@ -1,1 +1,3 @@
-export {};
+export { AccountScreen } from './AccountScreen';
+export { AccountsScreen } from './AccountsScreen';
+export { MovementScreen } from './MovementScreen';

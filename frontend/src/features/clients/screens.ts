@@ -1,1 +1,3 @@
-export {};
+export { ClientFormScreen } from './ClientFormScreen';
+export { ClientScreen } from './ClientScreen';
+export { ClientsScreen } from './ClientsScreen';

@@ -1,1 +1,1 @@
-export {};
+export { ReceivablesScreen } from './ReceivablesScreen';

@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/hooks';
+import { Card } from '@/components/Card';
+import { Fact, KeyFigure } from '@/components/Facts';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useFormats } from '@/format/useFormats';
+import { BOOKS_IDS } from '@/testIds/books';
+import { MOVEMENT_KINDS } from './looks';
+
+export function MovementScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { money, dateTime } = useFormats();
+  const query = useRead('GET /movements/:id', { params: { id } });
+
+  return (
+    <Screen name="movement" title="Movement" query={query}>
+      <ScrollBody onRefresh={query.refetch}>
+        <Loaded query={query} skeleton={[110, 130]}>
+          {({ kind, amount, concept, date, accountName, userId, userName }) => (
+            <>
+              <KeyFigure
+                label={MOVEMENT_KINDS[kind].name}
+                value={money.amount(amount)}
+                tone={MOVEMENT_KINDS[kind].tone}
+                testID={BOOKS_IDS.movementAmount}
+              />
+              <Card>
+                <Fact label="Concept" value={concept} />
+                <Fact label="Date" value={dateTime(date)} />
+                <Fact label="Account" value={accountName} />
+                <Fact label="Recorded by" value={userName ?? userId} />
+              </Card>
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

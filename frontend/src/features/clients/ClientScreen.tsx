@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useOnline } from '@/api/connection';
+import { useRead } from '@/api/hooks';
+import { useWrite } from '@/api/useWrite';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Loaded } from '@/components/Loaded';
+import { goBack, Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { IconButton } from '@/components/Tappable';
+import { showToast } from '@/components/toast';
+import { useDeviceDay } from '@/device/deviceDay';
+import { BOOKS_IDS } from '@/testIds/books';
+import { Statement } from './Statement';
+
+export function ClientScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { today } = useDeviceDay();
+  const online = useOnline();
+  const [asking, setAsking] = useState(false);
+  const [deleted, setDeleted] = useState(false);
+
+  const remove = useWrite('DELETE /clients/:id', {
+    onDone() {
+      setDeleted(true);
+      goBack();
+      showToast('Client deleted');
+    },
+  });
+  const enabled = !remove.running && !deleted;
+  const query = useRead('GET /clients/:id/balance', { params: { id }, query: { today } }, { enabled });
+  const summary = query.data;
+
+  const actions = summary && (
+    <>
+      <IconButton
+        icon="create-outline"
+        label="Edit client"
+        disabled={!online || !enabled}
+        testID={BOOKS_IDS.clientEdit}
+        onPress={() => router.push({ pathname: '/client-form', params: { id } })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label="Delete client"
+        tone="down"
+        disabled={!online || !enabled}
+        testID={BOOKS_IDS.clientDelete}
+        onPress={() => setAsking(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen name="client" title="Client" query={query} actions={actions}>
+      {summary ? (
+        <Statement summary={summary} enabled={enabled} refreshSummary={query.refetch} />
+      ) : (
+        <ScrollBody>
+          <Loaded query={query}>{() => null}</Loaded>
+        </ScrollBody>
+      )}
+      <ConfirmDialog
+        visible={asking}
+        title={`Delete ${summary?.client.name}?`}
+        message="Their contact data is removed for good. A client with sales, documents or receivables cannot be deleted."
+        confirmLabel="Delete"
+        confirmTestID={BOOKS_IDS.clientDeleteConfirm}
+        onConfirm={() => remove.run({ params: { id } })}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { usePages } from '@/api/usePages';
+import { AddButton } from '@/components/ActionButton';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useSearch } from '@/lib/useSearch';
+import { BOOKS_IDS } from '@/testIds/books';
+
+export function ClientsScreen(): ReactElement {
+  const { typed, setTyped, term: search } = useSearch();
+  const pages = usePages('GET /clients', { query: { search } }, { keepOffline: !search });
+
+  return (
+    <Screen
+      name="clients"
+      title="Clients"
+      query={pages}
+      actions={
+        <AddButton
+          label="Add a client"
+          testID={BOOKS_IDS.clientAdd}
+          onPress={() => router.push('/client-form')}
+        />
+      }
+    >
+      <PagedList
+        pages={pages}
+        header={
+          <SearchField
+            label="Name, tax ID, email or phone"
+            value={typed}
+            onChange={setTyped}
+            testID={BOOKS_IDS.clientSearch}
+          />
+        }
+        empty={
+          search
+            ? {
+                icon: 'search-outline',
+                title: 'No client matches',
+                hint: 'Try fewer letters, or add them with +.',
+              }
+            : {
+                icon: 'people-outline',
+                title: 'No clients yet – add one',
+                hint: 'Tap +, or send them from your back office.',
+              }
+        }
+        renderItem={({ id, name, taxId, email, phone }) => (
+          <ListRow
+            title={name}
+            detail={phone ?? email ?? taxId ?? undefined}
+            testID={BOOKS_IDS.clientRow(id)}
+            onPress={() => router.push({ pathname: '/client/[id]', params: { id } })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
