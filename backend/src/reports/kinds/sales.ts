@@ -1,0 +1,67 @@
+import { divideRounded } from '@sales-dashboard/contract/money';
+import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
+import type { Fact } from '../../files/table';
+import type { Sums } from '../../ledger/buckets';
+import { receivedIn, takingsIn } from '../../ledger/figures';
+import { inScope, nameOf, rowsOf, sumsIn } from '../reading';
+import type { ReportKind } from '../scope';
+
+const REFUNDS = PAYMENT_METHODS.map((method) => `${method}_refund` as const);
+
+function totalsOf(sums: Sums): Fact[] {
+  const { count, total } = receivedIn(sums);
+  return [
+    { title: 'Sales', kind: 'count', value: count },
+    { title: 'Refunds', kind: 'count', value: takingsIn(sums, ...REFUNDS).count },
+    { title: 'Voided, not listed', kind: 'count', value: takingsIn(sums, 'voided').count },
+    {
+      title: 'Average ticket',
+      kind: 'amount',
+      value: count === 0 ? null : divideRounded(total, BigInt(count)),
+    },
+    ...PAYMENT_METHODS.map((method): Fact => ({
+      title: PAYMENT_METHOD_NAMES[method],
+      kind: 'amount',
+      value: receivedIn(sums, [method]).total,
+    })),
+    { title: 'Total received', kind: 'amount', value: total },
+  ];
+}
+
+export const sales: ReportKind = {
+  countRows: async (scope) => takingsIn(await sumsIn(scope, 'sales'), ...PAYMENT_METHODS, ...REFUNDS).count,
+
+  async contents(scope) {
+    const sums = await sumsIn(scope, 'sales');
+    const query = scope.trx
+      .selectFrom('sales')
+      .select(['id', 'number', 'paid_at', 'client_id', 'user_id', 'location', 'payment_method', 'total'])
+      .select(nameOf('clients', 'sales', 'client_id').as('client'))
+      .where(inScope(scope, 'sales'))
+      .where('bucket', '<>', 'voided')
+      .orderBy('paid_at')
+      .orderBy('seq');
+    return {
+      columns: [
+        { title: 'Date', kind: 'dateTime' },
+        { title: 'Number' },
+        { title: 'Client' },
+        { title: 'User' },
+        { title: 'Location' },
+        { title: 'Payment method' },
+        { title: 'Total', kind: 'amount' },
+      ],
+      rows: rowsOf(scope, query, (sale) => [
+        sale.paid_at,
+        sale.number ?? sale.id,
+        sale.client ?? sale.client_id,
+        scope.userName(sale.user_id),
+        sale.location,
+        PAYMENT_METHOD_NAMES[sale.payment_method],
+        sale.total,
+      ]),
+      totals: () => totalsOf(sums),
+      notes: ['A negative total is a refund. It lowers the total received and is not counted as a sale.'],
+    };
+  },
+};

@@ -1,0 +1,96 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { DAY, type Range } from '@sales-dashboard/contract/calendar';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Trx } from '../db/database';
+import type { Row } from '../files/table';
+import { addToBucket, emptySums, SOURCES, type Bucket, type Sums } from '../ledger/buckets';
+import { totalsFor } from '../ledger/readTotals';
+import type { JobScope, Scope } from './scope';
+
+const BATCH_ROWS = 1000;
+const STRETCH_MS = 3 * DAY;
+
+const TIME_COLUMNS = { sales: 'paid_at', movements: 'moved_at', receivable_payments: 'paid_at' };
+
+/** Whether a record is the company's, in the range, and by the user if one was chosen. */
+export function inScope(
+  { company, range, userId }: Pick<Scope, 'company' | 'range' | 'userId'>,
+  table: keyof typeof TIME_COLUMNS,
+): RawBuilder<SqlBool> {
+  const column = (name: string): RawBuilder<unknown> => sql.ref(`${table}.${name}`);
+  const at = column(TIME_COLUMNS[table]);
+  const byUser = userId === null ? sql`` : sql`and ${column('user_id')} = ${userId}`;
+  return sql`${column('company_id')} = ${company.id} and ${at} >= ${range.from} and ${at} < ${range.to} ${byUser}`;
+}
+
+/** The range in parts short enough that reading one holds up nothing else. */
+export function stretchesOf({ from, to }: Range): Range[] {
+  return Array.from({ length: Math.ceil((to - from) / STRETCH_MS) }, (_, index) => ({
+    from: from + index * STRETCH_MS,
+    to: Math.min(to, from + (index + 1) * STRETCH_MS),
+  }));
+}
+
+/** The Dashboard's own totals. None are kept for each user, so those are summed from the records. */
+export async function sumsIn(scope: Scope, table: 'sales' | 'movements'): Promise<Sums> {
+  if (scope.userId === null) return scope.read((trx) => totalsFor({ ...scope, trx }, scope.range));
+
+  const sums = emptySums();
+  for (const { bucket, amount } of SOURCES.filter((source) => source.table === table)) {
+    for (const range of stretchesOf(scope.range)) {
+      const grouped = sql<{ bucket: Bucket; count: number; total: string }>`
+        select ${sql.ref(bucket)} as bucket, count(*) as count, cast(sum(${sql.ref(amount)}) as text) as total
+        from ${sql.table(table)} where ${inScope({ ...scope, range }, table)} group by 1`;
+      const { rows } = await scope.read((trx) => grouped.execute(trx));
+      for (const row of rows) addToBucket(sums, row.bucket, BigInt(row.count), BigInt(row.total));
+      await breathe();
+    }
+  }
+  return sums;
+}
+
+export async function countOf<Schema, From extends keyof Schema, Found>(
+  { read }: Scope,
+  records: (trx: Trx) => SelectQueryBuilder<Schema, From, Found>,
+): Promise<number> {
+  const { count } = await read((trx) =>
+    records(trx)
+      .select(sql<number>`count(*)`.as('count'))
+      .$castTo<{ count: number }>()
+      .executeTakeFirstOrThrow(),
+  );
+  return count;
+}
+
+/** Runs a query once, and gives its rows a batch at a time however many there are. */
+export async function* rowsOf<Schema, From extends keyof Schema, Found>(
+  { database, trx }: JobScope,
+  query: SelectQueryBuilder<Schema, From, Found>,
+  toRow: (found: Found) => Row,
+): AsyncGenerator<Row[]> {
+  if (database.engine === 'sqlite') {
+    const batch: Row[] = [];
+    for await (const found of query.stream())
+      if (batch.push(toRow(found)) === BATCH_ROWS) yield batch.splice(0);
+    yield batch;
+    return;
+  }
+
+  await sql`declare report_rows no scroll cursor for ${query}`.execute(trx);
+  for (;;) {
+    const { rows } = await sql<Found>`fetch ${sql.lit(BATCH_ROWS)} from report_rows`.execute(trx);
+    if (rows.length === 0) return;
+    yield rows.map(toRow);
+  }
+}
+
+/** What another of the company's records is called, or null if there is no such record. */
+export function nameOf(
+  table: 'accounts' | 'clients' | 'documents',
+  owner: string,
+  idColumn: string,
+): RawBuilder<string | null> {
+  // A subquery, because it stays one index look-up for each row whatever the planner believes.
+  return sql`(select ${sql.ref(table === 'documents' ? 'named.number' : 'named.name')} from ${sql.table(table)} as named
+    where named.company_id = ${sql.ref(`${owner}.company_id`)} and named.id = ${sql.ref(`${owner}.${idColumn}`)})`;
+}

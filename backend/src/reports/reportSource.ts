@@ -1,0 +1,80 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { extname } from 'node:path';
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import type { Problem } from '@sales-dashboard/contract/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { Refusal } from '../refusal';
+import type { Settings } from '../settings';
+import type { JobRow } from './scope';
+import { writeReport } from './writeReport';
+
+/** What the server sends to the child process, and what it hears back. */
+export interface Errand {
+  job: JobRow;
+  place: { url: string } | { file: string };
+}
+export type News = { progress: number } | { refusal: Problem } | { stack: string };
+
+/** Gives a report's bytes, and throws unless they were the whole file. */
+export type ReportSource = (
+  job: JobRow,
+  progress: (share: number) => void,
+  signal: AbortSignal,
+) => AsyncIterable<Buffer>;
+
+// The bundle has the child's program beside this code too, as JavaScript.
+const EXTENSION = extname(import.meta.url);
+const PROGRAM = new URL(`./reportProcess${EXTENSION}`, import.meta.url);
+const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
+
+/** A process, not a thread: it can be killed in mid-query, and all its memory goes with it. */
+function inChildProcess(place: Errand['place']): ReportSource {
+  return async function* (job, progress, signal) {
+    const child = fork(PROGRAM, {
+      execArgv: LOADER,
+      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+      signal,
+      killSignal: 'SIGKILL',
+    });
+    const closed = Promise.allSettled([once(child, 'close')]);
+    let failure: Error | undefined;
+    child.on('error', (error) => (failure ??= error));
+    child.on('message', (news: News) => {
+      if ('progress' in news) progress(news.progress);
+      else if ('refusal' in news) failure = new Refusal(422, news.refusal);
+      else failure = Object.assign(new Error(), news);
+    });
+
+    try {
+      child.send({ job, place } satisfies Errand);
+      yield* child.stdout ?? [];
+      await closed;
+      if (child.exitCode !== 0)
+        throw failure ?? new Error(`The report's process ended with ${child.signalCode ?? child.exitCode}`);
+    } finally {
+      child.kill('SIGKILL');
+    }
+  };
+}
+
+/** The file is held whole, because storing a part would wait for the connection that is being read. */
+function inThisProcess(database: Database): ReportSource {
+  return async function* (job, progress) {
+    const out = new PassThrough();
+    const [bytes] = await Promise.all([buffer(out), writeReport(database, job, out, progress)]);
+    yield bytes;
+  };
+}
+
+/** A child process writes reports, unless the database is in memory, where no other can open it. */
+export async function reportSource(database: Database, { databaseUrl }: Settings): Promise<ReportSource> {
+  if (database.engine === 'postgres') return inChildProcess({ url: databaseUrl ?? '' });
+  const { rows } = await sql<{
+    file: string;
+  }>`select file from pragma_database_list where name = 'main'`.execute(database.query);
+  const file = rows[0]?.file;
+  return file ? inChildProcess({ file }) : inThisProcess(database);
+}

@@ -1,0 +1,32 @@
+export const REPORT_TYPES = [
+  'sales',
+  'best_sellers',
+  'profit',
+  'stock',
+  'price_list',
+  'payments',
+  'movements',
+  'overdue',
+] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+
+export interface ReportTraits {
+  title: string;
+  /** False for a report on how things stand now, which no range changes. */
+  byDate: boolean;
+  byUser: boolean;
+}
+
+export const REPORTS: Record<ReportType, ReportTraits> = {
+  sales: { title: 'Detailed sales', byDate: true, byUser: true },
+  best_sellers: { title: 'Best-selling products', byDate: true, byUser: true },
+  profit: { title: 'Profit', byDate: true, byUser: false },
+  stock: { title: 'Stock levels', byDate: false, byUser: false },
+  price_list: { title: 'Price list', byDate: false, byUser: false },
+  payments: { title: 'Payments', byDate: true, byUser: true },
+  movements: { title: 'Movements', byDate: true, byUser: true },
+  overdue: { title: 'Overdue receivables', byDate: false, byUser: false },
+};
+
+/** Counting both ends, so a leap year fits. */
+export const MAX_REPORT_DAYS = 366;
