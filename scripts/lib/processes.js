@@ -14,14 +14,19 @@ export async function shutDown(status, signal = 'SIGTERM') {
 }
 
 let interrupted = false;
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => {
-    // Under npm one Ctrl-C arrives twice: from the terminal and from npm.
-    if (interrupted) return;
-    interrupted = true;
-    // PostgreSQL and Playwright both take SIGINT to mean "stop now, and tidy up".
-    void shutDown(128 + constants.signals[signal], 'SIGINT');
-  });
+function interrupt(signal) {
+  // Under npm one Ctrl-C can arrive twice: from the terminal and from npm.
+  if (interrupted) return;
+  interrupted = true;
+  // PostgreSQL and Playwright both take SIGINT to mean "stop now, and tidy up".
+  void shutDown(128 + constants.signals[signal], 'SIGINT');
+}
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, interrupt);
+
+// npm hands a signal to the shell that runs this script, and Debian's shell dies without passing it on.
+if (process.env.npm_lifecycle_event) {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && interrupt('SIGTERM'), 200).unref();
 }
 
 /** `ended` gives the exit status. After Ctrl-C it never settles, so that no later step starts. */

@@ -54,6 +54,7 @@ export const TARGETS = {
         platform: 'node',
         target: 'node20',
       });
+      await esbuild.stop();
     },
   },
   web: {
