@@ -9,8 +9,12 @@ const UNACCENTED: Record<string, string> = {
   ς: 'σ',
 };
 
+const PLAIN_WORD = /^[!-~]*$/;
+
 /** The form in which text is stored for search, and searched for: no case, no accents. */
 export function foldForSearch(text: string): string {
+  // Most numbers and ids need nothing more, and every sale has one.
+  if (PLAIN_WORD.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

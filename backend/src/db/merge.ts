@@ -1,7 +1,8 @@
 import type { BatchOutcome } from '@sales-dashboard/contract/fields';
-import { sql, type Kysely, type Selectable } from 'kysely';
-import type { Trx } from './database';
-import { inChunks } from './expressions';
+import { sql, type Selectable } from 'kysely';
+import { isAmong } from './expressions';
+import { insertRows, type CompanyTransaction } from './insertRows';
+import { SEARCHED_TABLES, type SearchedTable } from './search/searchedTables';
 import type { Tables } from './tables';
 import type { RecordColumns } from './tables/columns';
 
@@ -26,53 +27,61 @@ function sameValues<Row extends object>(before: Row, after: Row): boolean {
   return (Object.keys(after) as (keyof Row)[]).every((column) => before[column] === after[column]);
 }
 
+async function readStored<Table extends RecordTable>(
+  { database, trx, company }: CompanyTransaction,
+  table: Table,
+  ids: string[],
+): Promise<Map<string, Stored<Table>>> {
+  const { rows } = await sql<Selectable<RecordColumns>>`
+    select * from ${sql.table(table)}
+    where company_id = ${company.id} and ${isAmong(database, 'id', ids)}`.execute(trx);
+  return new Map(rows.map(({ seq: _seq, company_id: _company, ...row }) => [row.id, row as Stored<Table>]));
+}
+
+async function store(
+  write: CompanyTransaction,
+  table: RecordTable,
+  rows: Record<string, unknown>[],
+): Promise<void> {
+  // SQLite's search index takes rows four times as fast in order of time.
+  if (table in SEARCHED_TABLES) {
+    const { at } = SEARCHED_TABLES[table as SearchedTable];
+    rows.sort((one, other) => Number(one[at]) - Number(other[at]));
+  }
+  const updates = Object.keys(rows[0] ?? {})
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`);
+  await insertRows(write, table, rows, sql`on conflict (company_id, id) do update set ${sql.join(updates)}`);
+}
+
 /**
  * The idempotent write behind every batch: a new id is added, a known one updated, and a re-send
  * writes nothing. `build` gives a row's columns, the same ones each time. An id that comes twice
  * is built on its earlier self. The company must be locked.
  */
 export async function mergeRecords<Table extends RecordTable, Incoming extends { id: string }>(
-  { trx, company }: { trx: Trx; company: { id: string } },
+  write: CompanyTransaction,
   table: Table,
   batch: readonly Incoming[],
   build: (incoming: Incoming, stored: Stored<Table> | undefined, index: number) => Stored<Table>,
 ): Promise<Merged<Stored<Table>>> {
-  // Kysely cannot type a query over a table that is only known to have these columns.
-  const records = trx as unknown as Kysely<Record<string, Record<string, unknown>>>;
-  const name: string = table;
+  const ids = batch.map(({ id }) => id);
+  const stored = await readStored(write, table, ids);
 
-  const stored = new Map<unknown, Stored<Table>>();
-  for (const chunk of inChunks(batch)) {
-    const ids = chunk.map(({ id }) => id);
-    const rows = await records
-      .selectFrom(name)
-      .selectAll()
-      .where('company_id', '=', company.id)
-      .where('id', 'in', ids)
-      .execute();
-    for (const { seq: _seq, company_id: _company, ...row } of rows) stored.set(row.id, row as Stored<Table>);
-  }
-
-  const latest = new Map<string, Stored<Table>>();
+  const latest = new Map<string, Change<Stored<Table>>>();
   batch.forEach((incoming, index) => {
-    latest.set(incoming.id, build(incoming, latest.get(incoming.id) ?? stored.get(incoming.id), index));
+    const before = stored.get(incoming.id);
+    latest.set(incoming.id, {
+      before,
+      after: build(incoming, latest.get(incoming.id)?.after ?? before, index),
+    });
   });
-  const changes = [...latest]
-    .map(([id, after]) => ({ before: stored.get(id), after }))
-    .filter(({ before, after }) => !before || !sameValues(before, after));
-
-  for (const chunk of inChunks(changes)) {
-    const columns = Object.keys(chunk[0]?.after ?? {}).filter((column) => column !== 'id');
-    await records
-      .insertInto(name)
-      .values(chunk.map(({ after }) => ({ ...after, company_id: company.id })))
-      .onConflict((conflict) =>
-        conflict
-          .columns(['company_id', 'id'])
-          .doUpdateSet(Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]))),
-      )
-      .execute();
-  }
+  const changes = [...latest.values()].filter(({ before, after }) => !before || !sameValues(before, after));
+  await store(
+    write,
+    table,
+    changes.map(({ after }) => after),
+  );
 
   const updated = changes.filter(({ before }) => before).length;
   return {

@@ -2,8 +2,11 @@ import { QUANTITY_SCALE } from '@sales-dashboard/contract/money';
 import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { storedAmount } from '../checks';
-import { inChunks } from '../db/expressions';
+import { isAmong } from '../db/expressions';
+import { givenOrKept } from '../db/givenOrKept';
+import { insertRows } from '../db/insertRows';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import type { Tables } from '../db/tables';
 import type { SaleBucket } from '../ledger/buckets';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import type { Entry } from '../ledger/postings';
@@ -20,34 +23,27 @@ function bucketOf(sale: IncomingSale, total: number, stored: StoredSale | undefi
   return total < 0 ? `${sale.paymentMethod}_refund` : sale.paymentMethod;
 }
 
-function givenOrKept(given: string | null | undefined, kept: string | null | undefined): string | null {
-  return (given === undefined ? kept : given) || null;
-}
+async function replaceLines(write: CompanyWrite, sales: readonly IncomingSale[]): Promise<void> {
+  const { database, trx, company } = write;
+  const rowsBySale = new Map<string, Omit<Tables['sale_lines'], 'company_id'>[]>();
+  sales.forEach(({ id, lines }, index) => {
+    const rows = lines?.map((line, position) => ({
+      sale_id: id,
+      position,
+      product_id: line.productId,
+      qty: storedAmount(line.qty, QUANTITY_SCALE, `sales.${index}.lines.${position}.qty`),
+      unit_price: storedAmount(line.unitPrice, company.scale, `sales.${index}.lines.${position}.unitPrice`),
+    }));
+    if (rows) rowsBySale.set(id, rows);
+  });
+  if (rowsBySale.size === 0) return;
 
-async function replaceLines({ trx, company }: CompanyWrite, sales: readonly IncomingSale[]): Promise<void> {
-  const rowsBySale = new Map(
-    sales.flatMap(({ id, lines }, index) => {
-      const rows = lines?.map((line, position) => ({
-        company_id: company.id,
-        sale_id: id,
-        position,
-        product_id: line.productId,
-        qty: storedAmount(line.qty, QUANTITY_SCALE, `sales.${index}.lines.${position}.qty`),
-        unit_price: storedAmount(line.unitPrice, company.scale, `sales.${index}.lines.${position}.unitPrice`),
-      }));
-      return rows ? [[id, rows] as const] : [];
-    }),
-  );
-  for (const ids of inChunks([...rowsBySale.keys()])) {
-    await trx
-      .deleteFrom('sale_lines')
-      .where('company_id', '=', company.id)
-      .where('sale_id', 'in', ids)
-      .execute();
-  }
-  for (const rows of inChunks([...rowsBySale.values()].flat())) {
-    await trx.insertInto('sale_lines').values(rows).execute();
-  }
+  await trx
+    .deleteFrom('sale_lines')
+    .where('company_id', '=', company.id)
+    .where(isAmong(database, 'sale_id', [...rowsBySale.keys()]))
+    .execute();
+  await insertRows(write, 'sale_lines', [...rowsBySale.values()].flat());
 }
 
 /** Adds or updates sales, with their totals. Those that an import adds remember it. */

@@ -1,0 +1,40 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, Trx } from './database';
+import { integerAt, textAt } from './expressions';
+import type { Tables } from './tables';
+
+/** Where and for whom rows are written. */
+export interface CompanyTransaction {
+  database: Database;
+  trx: Trx;
+  company: { id: string };
+}
+
+/** Rows without their company. Each has the same columns, holding text, whole numbers or null. */
+type Rows = readonly Record<string, unknown>[];
+
+function valueOf(rows: Rows, column: string, position: number): RawBuilder<unknown> {
+  const example = rows.find((row) => row[column] !== null);
+  if (!example) return sql`null`;
+  return typeof example[column] === 'string' ? textAt(position) : integerAt(position);
+}
+
+/**
+ * Inserts any number of rows, in order. They travel as one JSON parameter, because building and
+ * planning a statement with thousands of parameters costs more than storing the rows.
+ */
+export async function insertRows(
+  { database, trx, company }: CompanyTransaction,
+  table: keyof Tables,
+  rows: Rows,
+  onConflict: RawBuilder<unknown> = sql``,
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const items = rows.map((row) => columns.map((column) => row[column]));
+  // Without "where true", SQLite reads "on conflict" as the start of a join condition.
+  await sql`
+    insert into ${sql.table(table)} (company_id, ${sql.join(columns.map((column) => sql.ref(column)))})
+    select ${company.id}, ${sql.join(columns.map((column, position) => valueOf(rows, column, position)))}
+    from ${database.jsonRows(items)} as item where true ${onConflict}`.execute(trx);
+}
