@@ -1,3 +1,4 @@
+import { callerAddress } from '../http/rateLimits';
 import { route, type Api } from '../http/route';
 import { bearerOf } from './access';
 import { endSessionOf, refreshSession } from './sessions';
@@ -10,7 +11,7 @@ export function authApi(api: Api): void {
   route(
     api,
     'POST /auth/sign-in',
-    ({ database, body, request }) => signIn(database.query, body, request.ip),
+    ({ database, body, request }) => signIn(database.query, body, callerAddress(request)),
     SMALL_BODY,
   );
   route(

@@ -1,4 +1,5 @@
 import { QUANTITY_SCALE, toShortDecimal } from '@sales-dashboard/contract/money';
+import { stockLevel } from '@sales-dashboard/contract/stock';
 import type { Change, Stored } from '../db/merge';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { countText, MOST_TOLD_SINGLY, notify, type Notice } from './notify';
@@ -6,7 +7,7 @@ import { countText, MOST_TOLD_SINGLY, notify, type Notice } from './notify';
 type Product = Pick<Stored<'products'>, 'id' | 'name' | 'stock' | 'min_stock'>;
 
 function isLow({ stock, min_stock }: Product): boolean {
-  return stock <= min_stock;
+  return stockLevel(stock, min_stock) !== 'in';
 }
 
 function singly({ id, name, stock, min_stock }: Product): Notice {

@@ -71,7 +71,9 @@ export function acceptInvitation(database: Database, acceptance: Acceptance, add
   return limitPasswordGuesses(database.query, { email, address }, async () => {
     const { company_id, password_hash: earlier } = await findInvited(database.query, acceptance);
     if (earlier !== null && !(await passwordMatches(password, earlier))) {
-      throw invalid({ password: 'Enter the password that you already sign in with' });
+      throw invalid({
+        password: 'Enter the password that you already sign in with. Whoever runs the server can reset it.',
+      });
     }
     const password_hash = earlier ?? (await hashPassword(password));
 

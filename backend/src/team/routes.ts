@@ -1,4 +1,5 @@
 import { SMALL_BODY } from '../auth';
+import { callerAddress } from '../http/rateLimits';
 import { route, type Api } from '../http/route';
 import { writeCompany } from '../ledger/companyWrite';
 import { addToTeam, changeMember } from './changes';
@@ -28,7 +29,7 @@ export function teamApi(api: Api): void {
   route(
     api,
     'POST /invitations/accept',
-    ({ database, body, request }) => acceptInvitation(database, body, request.ip),
+    ({ database, body, request }) => acceptInvitation(database, body, callerAddress(request)),
     SMALL_BODY,
   );
 
