@@ -27,6 +27,7 @@ function Routes(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={!signedIn}>
         <Stack.Screen name="sign-in" />
+        <Stack.Screen name="invitation" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import { amountOut, decimal, newPassword, nonNegativeDecimal } from '../fields';
+import { amountOut, decimal, newPassword } from '../fields';
 import { credentials } from './auth';
 import type { RouteTable } from './define';
+import { taxRate } from './documents';
 
 export const passwordChange = z.object({ currentPassword: credentials.shape.password, newPassword });
 
 export const companySettings = z.object({
-  taxRate: nonNegativeDecimal
-    .refine((rate) => Number(rate) <= 100, 'Must be 100 or less')
-    .describe('The percentage that a new document line starts with'),
+  taxRate: taxRate.describe('The percentage that a new document line starts with'),
   largeSale: decimal
     .refine((amount) => Number(amount) > 0, 'Must be more than 0')
     .nullable()

@@ -1,13 +1,65 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/Tappable';
+import { View } from 'react-native';
+import { request } from '@/api/client';
+import { useCompanyQuery } from '@/api/hooks';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { NOTIFICATION_IDS } from '@/testIds/people';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+
+const MOST_SHOWN = 99;
 
 export function Bell(): ReactElement {
+  const styles = useStyles();
+  // A count that cannot be had is left out: it is not worth a toast over the figures.
+  const { data } = useCompanyQuery(['unread'], (context) =>
+    request('GET /notifications/unread', context).catch(() => null),
+  );
+  const unread = data?.count ? (data.count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(data.count)) : null;
+
   return (
-    <IconButton
-      icon="notifications-outline"
-      label="Notifications"
+    <Tappable
+      aria-label={unread ? `Notifications, ${unread} unread` : 'Notifications'}
+      testID={NOTIFICATION_IDS.bell}
       onPress={() => router.push('/notifications')}
-    />
+      style={styles.bell}
+    >
+      <Icon name="notifications-outline" />
+      {unread ? (
+        <View style={styles.count}>
+          <AppText
+            face="badge"
+            tone="onAccent"
+            allowFontScaling={false}
+            testID={NOTIFICATION_IDS.unread}
+            style={styles.digits}
+          >
+            {unread}
+          </AppText>
+        </View>
+      ) : null}
+    </Tappable>
   );
 }
+
+const COUNT_SIZE = 18;
+
+const useStyles = themedStyles((palette) => ({
+  bell: { alignItems: 'center', justifyContent: 'center' },
+  count: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    minWidth: COUNT_SIZE,
+    height: COUNT_SIZE,
+    paddingHorizontal: SPACE[1],
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: palette.down,
+  },
+  digits: { fontSize: 11 },
+}));

@@ -1,1 +1,1 @@
-export {};
+export { PasswordFormScreen } from './PasswordFormScreen';

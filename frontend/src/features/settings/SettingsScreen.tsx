@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { Heading } from '@/components/AppText';
 import { ChipRow, type Choice } from '@/components/ChipRow';
 import { ListRow } from '@/components/ListRow';
+import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useAppState, useCompany } from '@/session/hooks';
 import { sessionChanged, store, type Appearance } from '@/session/store';
+import { SecurityButtons } from '../profile';
+import { CompanySettingsCard } from './CompanySettingsCard';
 import { SignOutButton } from './SignOutButton';
+import { useCompanySettings } from './useCompanySettings';
 
 const APPEARANCES: Choice<Appearance>[] = [
   { value: 'system', label: 'System' },
@@ -18,8 +22,9 @@ const APPEARANCES: Choice<Appearance>[] = [
 export function SettingsScreen(): ReactElement {
   const session = useAppState((state) => state.session);
   const company = useCompany();
+  const query = useCompanySettings();
   return (
-    <Screen name="settings" title="Settings">
+    <Screen name="settings" title="Settings" query={query}>
       <ScrollBody>
         <Heading>Active company</Heading>
         <ListRow
@@ -27,6 +32,9 @@ export function SettingsScreen(): ReactElement {
           detail={`${company.currency} · ${company.timezone}`}
           onPress={() => router.push('/companies')}
         />
+        <Loaded query={query} skeleton={[154]}>
+          {(settings) => <CompanySettingsCard {...settings} />}
+        </Loaded>
 
         <Heading>Appearance</Heading>
         <ChipRow
@@ -38,6 +46,7 @@ export function SettingsScreen(): ReactElement {
 
         <Heading>Account</Heading>
         {session ? <ListRow title={session.user.displayName} detail={session.user.email} /> : null}
+        <SecurityButtons />
         <SignOutButton />
       </ScrollBody>
     </Screen>

@@ -1,1 +1,2 @@
+export { CompanySettingsFormScreen } from './CompanySettingsFormScreen';
 export { SettingsScreen } from './SettingsScreen';

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { credentials } from '@sales-dashboard/contract/routes/auth';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { useAppState } from '@/session/hooks';
 import { signIn } from '@/session/signIn';
 import { CORE_IDS } from '@/testIds/core';
+import { INVITATION_IDS } from '@/testIds/people';
 import { SPACE } from '@/theme/tokens';
 
 export function SignInScreen(): ReactElement {
@@ -67,6 +69,9 @@ export function SignInScreen(): ReactElement {
             Sign in
           </ActionButton>
         </Card>
+        <ActionButton kind="quiet" onPress={() => router.push('/invitation')} testID={INVITATION_IDS.open}>
+          Use an invitation
+        </ActionButton>
       </FormBody>
     </Screen>
   );

@@ -1,1 +1,3 @@
-export {};
+export { MemberFormScreen } from './MemberFormScreen';
+export { MemberScreen } from './MemberScreen';
+export { TeamScreen } from './TeamScreen';

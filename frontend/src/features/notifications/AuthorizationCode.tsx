@@ -1,0 +1,55 @@
+import type { Notification } from '@sales-dashboard/contract/routes/notifications';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '@/api/useWrite';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Figure } from '@/components/Figure';
+import { showToast } from '@/components/toast';
+import { useFormats } from '@/format/useFormats';
+import { copyText } from '@/storage/clipboard';
+import { NOTIFICATION_IDS } from '@/testIds/people';
+import { SPACE } from '@/theme/tokens';
+
+const SPENT = { used: 'Used', expired: 'Expired', blocked: 'Blocked after wrong tries' };
+
+async function copyCode(code: string): Promise<void> {
+  if (!(await copyText(code))) throw new Error('This device does not allow copying');
+  showToast('Code copied');
+  // The toast has said it already, so a phone that cannot vibrate is no failure.
+  await notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+}
+
+export function AuthorizationCode({ code, codeStatus, codeExpiresAt }: Notification): ReactElement | null {
+  const formats = useFormats();
+  const copy = useAction(copyCode);
+  if (code === null || codeStatus === null || codeExpiresAt === null) return null;
+
+  const waiting = codeStatus === 'waiting';
+  return (
+    <View style={styles.row}>
+      <View style={styles.code}>
+        <Figure size={28} tone={waiting ? 'text' : 'muted'} testID={NOTIFICATION_IDS.code}>
+          {code}
+        </Figure>
+        <AppText face="caption" tone="muted">
+          {waiting ? `Works once, until ${formats.moment(codeExpiresAt)}` : SPENT[codeStatus]}
+        </AppText>
+      </View>
+      <ActionButton
+        kind={waiting ? 'main' : 'other'}
+        icon="copy-outline"
+        testID={NOTIFICATION_IDS.copy}
+        onPress={() => copy.run(code)}
+      >
+        Copy
+      </ActionButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE[3] },
+  code: { flex: 1 },
+});

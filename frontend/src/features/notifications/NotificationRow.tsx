@@ -1,0 +1,79 @@
+import type { NotificationKind } from '@sales-dashboard/contract/protocol';
+import type { Notification } from '@sales-dashboard/contract/routes/notifications';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { useCardStyles } from '@/components/Card';
+import { Disc } from '@/components/Disc';
+import type { IconName } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { useFormats } from '@/format/useFormats';
+import { NOTIFICATION_IDS } from '@/testIds/people';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { useTextScale } from '@/theme/useTextScale';
+import { AuthorizationCode } from './AuthorizationCode';
+
+/** `open` is given the record that the notification is about, or null where it is about several. */
+const KINDS: Record<NotificationKind, { icon: IconName; open?(id: string | null): void }> = {
+  auth_code: { icon: 'key-outline' },
+  large_sale: {
+    icon: 'trending-up-outline',
+    open: (id) => (id ? router.push({ pathname: '/sale/[id]', params: { id } }) : router.dismissTo('/')),
+  },
+  overdue: {
+    icon: 'alarm-outline',
+    open: (id) => router.push(id ? { pathname: '/client/[id]', params: { id } } : '/receivables'),
+  },
+  stock_low: { icon: 'pricetags-outline', open: () => router.dismissTo('/catalog') },
+  other: { icon: 'notifications-outline' },
+};
+
+interface NotificationRowProps {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactElement {
+  const { kind, title, body, subjectId, createdAt } = notification;
+  const { icon, open } = KINDS[kind];
+  const style = [useCardStyles().card, styles.row];
+  const formats = useFormats();
+  const textScale = useTextScale();
+
+  const message = (
+    <View style={styles.message}>
+      {textScale < 1.5 ? <Disc icon={icon} /> : null}
+      <View style={styles.texts}>
+        <AppText face="strong">{title}</AppText>
+        <AppText face="small" tone="secondary">
+          {body}
+        </AppText>
+        <View style={styles.when}>
+          <AppText face="caption" tone="muted">
+            {formats.moment(createdAt)}
+          </AppText>
+          {isNew ? <Badge mood="good">New</Badge> : null}
+        </View>
+      </View>
+    </View>
+  );
+  return open ? (
+    <Tappable testID={NOTIFICATION_IDS.row} onPress={() => open(subjectId)} style={style}>
+      {message}
+    </Tappable>
+  ) : (
+    <View testID={NOTIFICATION_IDS.row} style={style}>
+      {message}
+      <AuthorizationCode {...notification} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: CORNER.row },
+  message: { flexDirection: 'row', gap: SPACE[3] },
+  texts: { flex: 1, gap: 2 },
+  when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE[2], minHeight: 22 },
+});

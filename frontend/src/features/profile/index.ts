@@ -1,0 +1,1 @@
+export { SecurityButtons } from './SecurityButtons';

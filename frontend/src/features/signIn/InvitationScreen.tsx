@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { acceptedInvitation } from '@sales-dashboard/contract/routes/team';
+import { useRef, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { messageOf, Refused } from '@/api/errors';
+import { readJson, send } from '@/api/transport';
+import { ActionButton } from '@/components/ActionButton';
+import { Card } from '@/components/Card';
+import { FieldError } from '@/components/form/FieldFrame';
+import { TextField } from '@/components/form/fields';
+import { FormBody } from '@/components/form/FormBody';
+import { PasswordField } from '@/components/form/PasswordField';
+import { errorsInto } from '@/components/form/serverErrors';
+import { Screen } from '@/components/Screen';
+import { signIn } from '@/session/signIn';
+import { INVITATION_IDS } from '@/testIds/people';
+
+export function InvitationScreen(): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(acceptedInvitation),
+    defaultValues: { email: '', code: '', password: '' },
+  });
+  const { control, formState, setError, setFocus } = form;
+  // A code works once, so if only the sign-in failed, only that is tried again.
+  const spentCode = useRef('');
+
+  function submit(): void {
+    if (formState.isSubmitting) return;
+    void form.handleSubmit(async ({ code, ...credentials }) => {
+      try {
+        if (code !== spentCode.current) {
+          await send('POST /invitations/accept', { body: { code, ...credentials } }, readJson);
+          spentCode.current = code;
+        }
+        await signIn(credentials);
+      } catch (error) {
+        const fields = error instanceof Refused ? error.problem.fields : undefined;
+        if (!fields || !errorsInto(form)(fields)) setError('root', { message: messageOf(error) });
+      }
+    })();
+  }
+
+  return (
+    <Screen name="invitation" title="Join a company" subtitle="With the code that its administrator gave you">
+      <FormBody>
+        <Card>
+          <TextField
+            control={control}
+            name="email"
+            label="Email"
+            testID={INVITATION_IDS.email}
+            inputMode="email"
+            autoComplete="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('code')}
+          />
+          <TextField
+            control={control}
+            name="code"
+            label="Invitation code"
+            testID={INVITATION_IDS.code}
+            autoComplete="off"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <PasswordField
+            control={control}
+            name="password"
+            label="Password"
+            hint="Choose one of at least 8 characters. If you already sign in for another company, enter that one."
+            testID={INVITATION_IDS.password}
+            autoComplete="new-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+          <FieldError message={formState.errors.root?.message} />
+          <ActionButton busy={formState.isSubmitting} onPress={submit} testID={INVITATION_IDS.submit}>
+            Join
+          </ActionButton>
+        </Card>
+      </FormBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Invitation, Member } from '@sales-dashboard/contract/routes/team';
+import { useState, type ReactElement } from 'react';
+import { useAction, useWrite } from '@/api/useWrite';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { shareText } from '@/device/shareText';
+import { useFormats } from '@/format/useFormats';
+import { useCompany } from '@/session/hooks';
+import { TEAM_IDS } from '@/testIds/people';
+
+/** The server keeps only a hash of the code, so it is shown once and never stored on the device. */
+export function InvitationCard({ member }: { member: Member }): ReactElement {
+  const company = useCompany();
+  const { dateTime } = useFormats();
+  const [invitation, setInvitation] = useState<Invitation | null>(null);
+  const invite = useWrite('POST /team/:id/invitation', { onDone: setInvitation });
+  const share = useAction(({ code }: Invitation) =>
+    shareText(
+      `To join ${company.name} in Sales Dashboard, choose "Use an invitation" and enter ${member.email} with the code ${code}`,
+    ),
+  );
+
+  return (
+    <Card title="Invitation">
+      {invitation ? (
+        <>
+          <Figure size={22} testID={TEAM_IDS.invitationCode}>
+            {invitation.code}
+          </Figure>
+          <AppText face="small" tone="secondary">
+            Give it to them alone, before you leave this screen. It works once, until{' '}
+            {dateTime(invitation.expiresAt)}.
+          </AppText>
+          <ActionButton icon="share-outline" onPress={() => share.run(invitation)}>
+            Share
+          </ActionButton>
+        </>
+      ) : (
+        <>
+          <AppText face="small" tone="secondary">
+            They need a code from you to set a password and sign in. A new code cancels any earlier one.
+          </AppText>
+          <ActionButton
+            needsServer
+            busy={invite.running}
+            testID={TEAM_IDS.invite}
+            onPress={() => invite.run({ params: { id: member.id } })}
+          >
+            Make a code
+          </ActionButton>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Member } from '@sales-dashboard/contract/routes/team';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRead } from '@/api/hooks';
+import { useWrite } from '@/api/useWrite';
+import { ActionButton } from '@/components/ActionButton';
+import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Fact } from '@/components/Facts';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useAppState } from '@/session/hooks';
+import { TEAM_IDS } from '@/testIds/people';
+import { SPACE } from '@/theme/tokens';
+import { InvitationCard } from './InvitationCard';
+import { Presence } from './Presence';
+import { ROLE_NAMES } from './roles';
+
+function ActivationButton({ member: { id, displayName, active } }: { member: Member }): ReactElement {
+  const isSelf = useAppState(({ session }) => session?.user.id === id);
+  const [asking, setAsking] = useState(false);
+  const change = useWrite('PATCH /team/:id');
+  const toggle = (): void => change.run({ params: { id }, body: { active: !active } });
+
+  return (
+    <>
+      <ActionButton
+        needsServer
+        kind={active ? 'danger' : 'other'}
+        busy={change.running}
+        testID={active ? TEAM_IDS.deactivate : TEAM_IDS.reactivate}
+        onPress={active ? () => setAsking(true) : toggle}
+      >
+        {active ? 'Deactivate' : 'Reactivate'}
+      </ActionButton>
+      <ConfirmDialog
+        visible={asking && active}
+        title={`Deactivate ${displayName}?`}
+        message={
+          isSelf
+            ? 'You will be signed out, and only another administrator can let you back in.'
+            : 'They lose access to this company at once. Their records stay, and you can reactivate them.'
+        }
+        confirmLabel="Deactivate"
+        confirmTestID={TEAM_IDS.deactivateConfirm}
+        onConfirm={toggle}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function MemberScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /team/:id', { params: { id } });
+  return (
+    <Screen name="member" title="Team user" query={query}>
+      <ScrollBody onRefresh={query.refetch}>
+        <Loaded query={query}>
+          {(member) => (
+            <>
+              <Card title={member.displayName}>
+                <View style={styles.presence}>
+                  <Presence member={member} />
+                </View>
+                <Fact label="Role" value={ROLE_NAMES[member.role]} />
+                <Fact label="Email" value={member.email} />
+                <Fact label="Id for tills" value={member.id} />
+              </Card>
+              {member.needsInvitation ? <InvitationCard member={member} /> : null}
+              <ActionButton
+                needsServer
+                kind="other"
+                testID={TEAM_IDS.edit}
+                onPress={() => router.push({ pathname: '/member-form', params: { id } })}
+              >
+                Edit name or role
+              </ActionButton>
+              <ActivationButton member={member} />
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  presence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE[2] },
+});

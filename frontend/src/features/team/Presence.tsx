@@ -1,0 +1,28 @@
+import type { Member } from '@sales-dashboard/contract/routes/team';
+import type { ReactElement } from 'react';
+import { useOnline } from '@/api/connection';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { useFormats } from '@/format/useFormats';
+
+export function Presence({ member }: { member: Member }): ReactElement {
+  const { moment } = useFormats();
+  // Without the server, who is online now is not known.
+  const known = useOnline();
+  if (member.online && known) {
+    return (
+      <Badge mood="good" icon="ellipse">
+        Online
+      </Badge>
+    );
+  }
+  return (
+    <>
+      {member.active ? null : <Badge>Deactivated</Badge>}
+      {member.needsInvitation ? <Badge mood="caution">Not joined yet</Badge> : null}
+      <AppText face="caption" tone="muted">
+        {member.lastSeenAt === null ? 'Never connected' : `Last seen ${moment(member.lastSeenAt)}`}
+      </AppText>
+    </>
+  );
+}

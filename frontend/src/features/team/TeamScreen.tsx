@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { usePages } from '@/api/usePages';
+import { AddButton } from '@/components/ActionButton';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useDebounced } from '@/lib/useDebounced';
+import { TEAM_IDS } from '@/testIds/people';
+import { Presence } from './Presence';
+import { ROLE_NAMES } from './roles';
+
+export function TeamScreen(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim()) || undefined;
+  const pages = usePages('GET /team', { query: { search } }, { keepOffline: !search });
+
+  return (
+    <Screen
+      name="team"
+      title="Team"
+      query={pages}
+      actions={
+        <AddButton label="Add a user" testID={TEAM_IDS.add} onPress={() => router.push('/member-form')} />
+      }
+    >
+      <PagedList
+        pages={pages}
+        header={<SearchField label="Search by name" value={typed} onChange={setTyped} />}
+        renderItem={(member) => (
+          <ListRow
+            testID={TEAM_IDS.row(member.id)}
+            title={member.displayName}
+            detail={ROLE_NAMES[member.role]}
+            note={<Presence member={member} />}
+            onPress={() => router.push({ pathname: '/member/[id]', params: { id: member.id } })}
+          />
+        )}
+        empty={{ icon: 'search-outline', title: 'Nobody has that name', hint: 'Try fewer letters.' }}
+      />
+    </Screen>
+  );
+}

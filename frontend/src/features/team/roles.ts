@@ -1,0 +1,3 @@
+import type { Role } from '@sales-dashboard/contract/fields';
+
+export const ROLE_NAMES: Record<Role, string> = { staff: 'Staff', admin: 'Administrator' };
