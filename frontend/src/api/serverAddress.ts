@@ -4,8 +4,11 @@ const LOCAL_HOST =
 /** Set when the app is built. Throws where it is missing, or would send passwords in the clear. */
 export function serverAddress(): string {
   const address = process.env.EXPO_PUBLIC_API_URL;
-  if (!address)
-    throw new Error('This build has no server address. Set EXPO_PUBLIC_API_URL and build it again.');
+  if (!address || !/^https?:\/\//i.test(address)) {
+    throw new Error(
+      'This build has no server address. Set EXPO_PUBLIC_API_URL to https://… and build it again.',
+    );
+  }
 
   const { protocol, hostname } = new URL(address);
   if (!__DEV__ && protocol !== 'https:' && !LOCAL_HOST.test(hostname)) {
