@@ -45,7 +45,10 @@ export const TARGETS = {
       const esbuild = await import('esbuild');
       await esbuild.build({
         absWorkingDir: fromRoot(),
-        entryPoints: { main: 'backend/src/cli/main.ts' },
+        entryPoints: {
+          main: 'backend/src/cli/main.ts',
+          reportProcess: 'backend/src/reports/reportProcess.ts',
+        },
         outdir: folder,
         external: Object.keys(readJson(fromRoot('package.json')).dependencies),
         bundle: true,
