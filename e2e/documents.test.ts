@@ -122,7 +122,7 @@ test('an invoice arrives live, and can only be shared', async ({ page, shop }) =
   await shop.till.call('POST /back-office/invoices', { body: { invoices: [invoice] } });
   await rows(page).click();
   await expectTexts(page, { 'document-status': 'Issued', 'document-tax': '$13.97' });
-  await expect(page.getByTestId(/^document-(share|edit|delete|mark-)/)).toHaveText([/Share PDF/]);
+  await expect(page.getByTestId(/^document-(share|edit|delete|mark-\w+)$/)).toHaveText([/Share PDF/]);
 });
 
 test('acceptance 11: offline, the lists stay and the + buttons are disabled', async ({
