@@ -6,8 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
-import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { NumberField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
@@ -22,7 +21,6 @@ const BLANK: ProductFields = { name: '', sku: '', category: '', price: '', stock
 function ProductForm({ product }: { product?: Product }): ReactElement {
   const [id] = useState(() => product?.id ?? nanoid());
   const [finished, setFinished] = useState(false);
-  const [deleting, setDeleting] = useState(false);
   const form = useForm<ProductFields>({
     resolver: zodResolver(productFields),
     defaultValues: product ?? BLANK,
@@ -52,6 +50,18 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
     testID: CATALOG_IDS.field(name),
   });
 
+  const deleteButton = product && (
+    <ConfirmedButton
+      question={`Delete ${product.name}?`}
+      message="This cannot be undone. A product that is on a document or a sale cannot be deleted."
+      busy={remove.running}
+      onConfirm={() => remove.run({ params: { id } })}
+      testID={CATALOG_IDS.delete}
+      confirmTestID={CATALOG_IDS.deleteConfirm}
+    >
+      Delete
+    </ConfirmedButton>
+  );
   return (
     <FormScreen
       name={SCREEN}
@@ -63,8 +73,8 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
       saveTestID={CATALOG_IDS.save}
     >
       <TextField {...field('name')} label="Name" />
-      <TextField {...field('sku')} label="SKU" autoCapitalize="characters" autoCorrect={false} />
-      <TextField {...field('category')} label="Category" />
+      <TextField {...field('sku')} label="SKU (optional)" autoCapitalize="characters" autoCorrect={false} />
+      <TextField {...field('category')} label="Category (optional)" />
       <NumberField {...field('price')} label="Price" hint="Before tax" />
       <NumberField {...field('stock')} label="Stock" selectTextOnFocus />
       <NumberField
@@ -73,26 +83,7 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
         hint="At this or below, stock is low"
         selectTextOnFocus
       />
-      {product ? (
-        <ActionButton
-          kind="danger"
-          needsServer
-          busy={remove.running}
-          onPress={() => setDeleting(true)}
-          testID={CATALOG_IDS.delete}
-        >
-          Delete
-        </ActionButton>
-      ) : null}
-      <ConfirmDialog
-        visible={deleting}
-        title={`Delete ${product?.name}?`}
-        message="This cannot be undone. A product that is on a document or a sale cannot be deleted."
-        confirmLabel="Delete"
-        confirmTestID={CATALOG_IDS.deleteConfirm}
-        onConfirm={() => remove.run({ params: { id } })}
-        onClose={() => setDeleting(false)}
-      />
+      {deleteButton}
     </FormScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { documentTitle, nextStatuses, type StatusStep } from '@sales-dashboard/contract/documents';
 import type { DocumentDetail } from '@sales-dashboard/contract/routes/documents';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWrite } from '@/api/useWrite';
 import { ActionButton } from '@/components/ActionButton';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { useFile } from '@/features/files';
@@ -16,36 +16,24 @@ interface ActionProps {
 }
 
 function MarkButton({ document, status }: ActionProps & { status: StatusStep }): ReactElement {
-  const [asking, setAsking] = useState(false);
   const mark = useWrite('PUT /documents/:id/status');
-  const label = `Mark as ${status}`;
   return (
-    <>
-      <ActionButton
-        kind={status === 'cancelled' ? 'danger' : 'other'}
-        needsServer
-        busy={mark.running}
-        onPress={() => setAsking(true)}
-        testID={DOCUMENT_IDS.mark(status)}
-      >
-        {label}
-      </ActionButton>
-      <ConfirmDialog
-        visible={asking}
-        title={`Mark ${documentTitle(document)} as ${status}?`}
-        message={status === 'sent' ? 'It can then no longer be edited or deleted.' : 'This cannot be undone.'}
-        confirmLabel={label}
-        cancelLabel="Not now"
-        confirmTestID={DOCUMENT_IDS.markConfirm}
-        onConfirm={() => mark.run({ params: { id: document.id }, body: { status } })}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmedButton
+      kind={status === 'cancelled' ? 'danger' : 'other'}
+      question={`Mark ${documentTitle(document)} as ${status}?`}
+      message={status === 'sent' ? 'It can then no longer be edited or deleted.' : undefined}
+      cancelLabel="Not now"
+      busy={mark.running}
+      onConfirm={() => mark.run({ params: { id: document.id }, body: { status } })}
+      testID={DOCUMENT_IDS.mark(status)}
+      confirmTestID={DOCUMENT_IDS.markConfirm}
+    >
+      {`Mark as ${status}`}
+    </ConfirmedButton>
   );
 }
 
 function DraftButtons({ document }: ActionProps): ReactElement {
-  const [asking, setAsking] = useState(false);
   const params = { id: document.id };
   const remove = useWrite('DELETE /documents/:id', {
     onDone() {
@@ -63,24 +51,15 @@ function DraftButtons({ document }: ActionProps): ReactElement {
       >
         Edit
       </ActionButton>
-      <ActionButton
-        kind="danger"
-        needsServer
+      <ConfirmedButton
+        question={`Delete ${documentTitle(document)}?`}
         busy={remove.running}
-        onPress={() => setAsking(true)}
+        onConfirm={() => remove.run({ params })}
         testID={DOCUMENT_IDS.delete}
+        confirmTestID={DOCUMENT_IDS.deleteConfirm}
       >
         Delete
-      </ActionButton>
-      <ConfirmDialog
-        visible={asking}
-        title={`Delete ${documentTitle(document)}?`}
-        message="This cannot be undone."
-        confirmLabel="Delete"
-        confirmTestID={DOCUMENT_IDS.deleteConfirm}
-        onConfirm={() => remove.run({ params })}
-        onClose={() => setAsking(false)}
-      />
+      </ConfirmedButton>
     </>
   );
 }

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from './ActionButton';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface ConfirmedButtonProps {
+  children: string;
+  /** Names the thing: "Delete Quote Q-12?" */
+  question: string;
+  message?: string;
+  cancelLabel?: string;
+  kind?: 'danger' | 'other';
+  busy: boolean;
+  onConfirm(): void;
+  testID: string;
+  confirmTestID: string;
+}
+
+/** Asks before a change on the server that cannot be undone. */
+export function ConfirmedButton({
+  question,
+  message = 'This cannot be undone.',
+  cancelLabel,
+  kind = 'danger',
+  onConfirm,
+  confirmTestID,
+  ...button
+}: ConfirmedButtonProps): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <ActionButton {...button} kind={kind} needsServer onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        visible={asking}
+        title={question}
+        message={message}
+        confirmLabel={button.children}
+        cancelLabel={cancelLabel}
+        confirmTestID={confirmTestID}
+        onConfirm={onConfirm}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
