@@ -3,6 +3,7 @@ import { toDecimal } from '@sales-dashboard/contract/money';
 import type { CheckedInput, RouteReply } from '@sales-dashboard/contract/routes/index';
 import { clientsOf } from '../clients';
 import type { Trx } from '../db/database';
+import { exactSum } from '../db/expressions';
 import { readPage, type PageOrder } from '../db/paging';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { overdueClients, overdueSummary } from './overdue';
@@ -14,8 +15,20 @@ export async function listOverdue(
   { id: companyId, scale }: CompanyRow,
   { today, cursor }: CheckedInput<'GET /receivables'>['query'],
 ): Promise<RouteReply<'GET /receivables'>> {
-  const { total, clientCount } = await overdueSummary(trx, companyId, today);
-  const { items, nextCursor } = await readPage(overdueClients(trx, companyId, today), LARGEST_FIRST, cursor);
+  // Grouping is most of the cost, so the totals come from the same pass as the page.
+  const withTotals = trx
+    .with('debtors', () => overdueClients(trx, companyId, today))
+    .selectFrom('debtors')
+    .selectAll()
+    .select(({ selectFrom }) => [
+      selectFrom('debtors').select(exactSum('owed').as('total')).$asScalar().as('total'),
+      selectFrom('debtors')
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .$asScalar()
+        .as('clientCount'),
+    ]);
+  const { items, nextCursor } = await readPage(withTotals, LARGEST_FIRST, cursor);
+  const { total, clientCount } = items[0] ?? (await overdueSummary(trx, companyId, today));
 
   // Looked up for this page alone: a join would name every client before sorting.
   const ids = items.map((row) => row.client_id);
@@ -24,7 +37,7 @@ export async function listOverdue(
 
   return {
     today,
-    total: toDecimal(total, scale),
+    total: toDecimal(BigInt(total), scale),
     clientCount,
     items: items.map((row) => ({
       id: row.client_id,

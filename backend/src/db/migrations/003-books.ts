@@ -52,18 +52,13 @@ export async function up(db: Kysely<unknown>, engine: Database['engine']): Promi
     .addColumn('due_date', 'text', required)
     .execute();
   await addIndex(db, 'receivables', 'client', ['company_id', 'client_id', 'charged_at', 'seq', 'amount']);
-  const unpaid = {
-    receivables_open: ['company_id', 'due_date', 'client_id', 'amount', 'paid'],
-    receivables_pending: ['company_id', 'client_id', 'due_date', 'seq', 'amount', 'paid'],
-  };
-  for (const [name, columns] of Object.entries(unpaid)) {
-    await db.schema
-      .createIndex(name)
-      .on('receivables')
-      .columns(columns)
-      .where(sql<SqlBool>`paid < amount`)
-      .execute();
-  }
+  // In client order, so that overdue amounts are grouped as they are read.
+  await db.schema
+    .createIndex('receivables_pending')
+    .on('receivables')
+    .columns(['company_id', 'client_id', 'due_date', 'seq', 'amount', 'paid'])
+    .where(sql<SqlBool>`paid < amount`)
+    .execute();
 
   await recordTable(db, engine, 'receivable_payments')
     .addColumn('receivable_id', 'text', required)

@@ -2,7 +2,7 @@ import type { Movement } from '@sales-dashboard/contract/routes/accounts';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePages } from '@/api/usePages';
-import { KeyFigure } from '@/components/Facts';
+import { Fact, KeyFigure } from '@/components/Facts';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -37,7 +37,7 @@ export function AccountScreen(): ReactElement {
   const account = pages.data?.pages[0]?.account;
 
   return (
-    <Screen name="account" title="Movements" subtitle={account?.name} query={pages}>
+    <Screen name="account" title="Movements" query={pages}>
       <PagedList
         pages={pages}
         testID={BOOKS_IDS.movements}
@@ -47,9 +47,11 @@ export function AccountScreen(): ReactElement {
               label="Balance"
               value={money.amount(account.balance)}
               tone={balanceTone(account.balance)}
-              note={`Opening balance ${money.amount(account.openingBalance)}`}
+              note={account.name}
               testID={BOOKS_IDS.accountBalance}
-            />
+            >
+              <Fact label="Opening balance" value={money.amount(account.openingBalance)} />
+            </KeyFigure>
           )
         }
         empty={{

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePages } from '@/api/usePages';
+import { ActionButton } from '@/components/ActionButton';
 import { Fact, KeyFigure } from '@/components/Facts';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { IconButton } from '@/components/Tappable';
 import { useDeviceDay } from '@/device/deviceDay';
 import { useFormats } from '@/format/useFormats';
 import { BOOKS_IDS } from '@/testIds/books';
@@ -17,33 +17,31 @@ export function ReceivablesScreen(): ReactElement {
   const summary = pages.data?.pages[0];
 
   return (
-    <Screen
-      name="receivables"
-      title="Receivables"
-      query={pages}
-      actions={
-        <IconButton icon="people-outline" label="All clients" onPress={() => router.push('/clients')} />
-      }
-    >
+    <Screen name="receivables" title="Receivables" query={pages}>
       <PagedList
         pages={pages}
         header={
-          summary && (
-            <KeyFigure
-              label="Total overdue"
-              value={money.amount(summary.total)}
-              tone={summary.clientCount > 0 ? 'down' : undefined}
-              note={`Due before ${date(summary.today)} and still unpaid`}
-              testID={BOOKS_IDS.overdueTotal}
-            >
-              <Fact
-                strong
-                label="Clients overdue"
-                value={number(summary.clientCount)}
-                testID={BOOKS_IDS.overdueCount}
-              />
-            </KeyFigure>
-          )
+          <>
+            {summary && (
+              <KeyFigure
+                label="Total overdue"
+                value={money.amount(summary.total)}
+                tone={summary.clientCount > 0 ? 'down' : undefined}
+                note={`Due before ${date(summary.today)} and still unpaid`}
+                testID={BOOKS_IDS.overdueTotal}
+              >
+                <Fact
+                  strong
+                  label="Clients overdue"
+                  value={number(summary.clientCount)}
+                  testID={BOOKS_IDS.overdueCount}
+                />
+              </KeyFigure>
+            )}
+            <ActionButton kind="other" icon="people-outline" onPress={() => router.push('/clients')}>
+              All clients
+            </ActionButton>
+          </>
         }
         empty={{
           icon: 'checkmark-circle-outline',
