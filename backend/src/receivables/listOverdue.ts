@@ -17,7 +17,10 @@ export async function listOverdue(
 ): Promise<RouteReply<'GET /receivables'>> {
   // Grouping is most of the cost, so the totals come from the same pass as the page.
   const withTotals = trx
-    .with('debtors', () => overdueClients(trx, companyId, today))
+    .with(
+      (name) => name('debtors').materialized(),
+      () => overdueClients(trx, companyId, today),
+    )
     .selectFrom('debtors')
     .selectAll()
     .select(({ selectFrom }) => [

@@ -1,8 +1,7 @@
 import type { FileFormat } from '@sales-dashboard/contract/files';
-import { findZone } from '@sales-dashboard/contract/namedZone';
 import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
 import type { Column, Row, Table } from '../files/table';
-import { invalid } from '../refusal';
+import { requestedZone } from '../http/requestedZone';
 import { clientTotals, type ClientBooks } from './clientBooks';
 import { readLines, type Line } from './statement';
 
@@ -33,8 +32,6 @@ export async function statementTable(
   maxLines = MAX_LINES[format],
 ): Promise<Table> {
   const { company, client } = books;
-  const zone = findZone(timeZone);
-  if (!zone) throw invalid({ timeZone: 'Use an IANA time zone, such as Europe/Kyiv' });
   const { items, nextCursor } = await readLines(books, undefined, maxLines);
   const { charged, paid, overdue } = await clientTotals(books, today);
 
@@ -47,7 +44,7 @@ export async function statementTable(
   return {
     title: 'Client statement',
     company,
-    zone,
+    zone: requestedZone(timeZone),
     locale,
     facts: [
       { title: 'Client', value: client.name },
