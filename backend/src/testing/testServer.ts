@@ -76,7 +76,9 @@ export class TestServer {
     };
     const send: TestCaller['send'] = (name, input = {}) => {
       const { method, path } = requestPath(name, input);
-      return this.app.inject({ method, url: path, headers, payload: input.body as object | undefined });
+      const payload = input.body as object | undefined;
+      const fileType = Buffer.isBuffer(payload) && { 'content-type': 'application/octet-stream' };
+      return this.app.inject({ method, url: path, headers: { ...headers, ...fileType }, payload });
     };
     return {
       headers,

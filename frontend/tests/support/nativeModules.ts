@@ -59,6 +59,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: mockPhone.timeZone }],
 }));
 
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-screen-capture', () => ({ enableAppSwitcherProtectionAsync: jest.fn(async () => {}) }));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

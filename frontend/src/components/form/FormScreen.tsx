@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ActionButton } from '../ActionButton';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { goBack, Screen } from '../Screen';
@@ -17,11 +17,24 @@ interface FormScreenProps {
   onSave(): void;
   saveLabel?: string;
   saveTestID?: string;
+  /** Below Save: what else can be done with the record. */
+  footer?: ReactNode;
 }
 
 /** A modal form, which asks before it discards what was typed. */
 export function FormScreen(props: PropsWithChildren<FormScreenProps>): ReactElement {
-  const { name, title, dirty, saving, finished, onSave, saveLabel = 'Save', saveTestID, children } = props;
+  const {
+    name,
+    title,
+    dirty,
+    saving,
+    finished,
+    onSave,
+    saveLabel = 'Save',
+    saveTestID,
+    footer,
+    children,
+  } = props;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(dirty && !finished, ({ data }) => setLeaving(data.action));
@@ -36,6 +49,7 @@ export function FormScreen(props: PropsWithChildren<FormScreenProps>): ReactElem
         <ActionButton needsServer busy={saving || finished} onPress={onSave} testID={saveTestID}>
           {saveLabel}
         </ActionButton>
+        {footer}
       </FormBody>
       <ConfirmDialog
         visible={leaving !== null}
