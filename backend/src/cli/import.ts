@@ -1,3 +1,74 @@
-import type { Command } from 'commander';
+import { IMPORT_FIELDS } from '@sales-dashboard/contract/importChoices';
+import { InvalidArgumentError, type Command } from 'commander';
+import type { Database } from '../db/database';
+import { withDatabase } from './withDatabase';
 
-export function importCommands(_program: Command): void {}
+type Imports = typeof import('../imports');
+
+interface CompanyOption {
+  company: string;
+}
+
+function run(work: (imports: Imports, database: Database) => Promise<void>): Promise<void> {
+  return withDatabase(async (database) => work(await import('../imports'), database));
+}
+
+/** Collects a flag that is given once for each NAME=VALUE. */
+function addPair(pair: string, pairs: Record<string, string> = {}): Record<string, string> {
+  const [, name, value = ''] = /^(.+?)=(.*)$/s.exec(pair) ?? [];
+  if (name === undefined) throw new InvalidArgumentError('Put = between the two parts.');
+  return { ...pairs, [name]: value };
+}
+
+export function importCommands(program: Command): void {
+  const imports = program.command('import').description('import sales from a file, or undo an import');
+
+  imports
+    .command('sales <file>')
+    .description('import a CSV, TSV or xlsx file of sales; one with a bad row writes nothing')
+    .requiredOption('--company <id>', 'the company that made the sales')
+    .option(
+      '--map <field=column>',
+      'the column of a field, or none after "="; repeat for each field',
+      addPair,
+    )
+    .option('--dry-run', 'print what was understood, and write nothing')
+    .option('--date-order <order>', 'dmy, mdy or ymd, for dates such as 1/5/2019')
+    .option('--decimal <mark>', 'point or comma, for amounts such as 3.000')
+    .option('--rows <kind>', "sales, items (added up by number) or orders (the sale's total is taken once)")
+    .option('--status <word=kind>', 'what a status means: sale, refund, voided or skip; repeatable', addPair)
+    .option('--timezone <zone>', "the IANA zone of times with no offset (default: the company's)")
+    .option('--sheet <name>', 'the sheet of a workbook')
+    .option('--delimiter <name>', 'comma, semicolon, tab or pipe')
+    .option('--encoding <name>', 'such as utf-8 or windows-1251')
+    .addHelpText('after', `\nFields: ${IMPORT_FIELDS.join(', ')}`)
+    .action((file: string, options: CompanyOption) =>
+      run(({ importSalesCommand }, database) => importSalesCommand(database, file, options)),
+    );
+
+  imports
+    .command('list')
+    .description('list past imports, newest first')
+    .requiredOption('--company <id>', 'the company')
+    .action(({ company }: CompanyOption) =>
+      run(({ listImportsCommand }, database) => listImportsCommand(database, company)),
+    );
+
+  imports
+    .command('undo [id]')
+    .description('remove the sales that an import added (default: the latest import)')
+    .requiredOption('--company <id>', 'the company')
+    .action((id: string | undefined, { company }: CompanyOption) =>
+      run(({ undoImportCommand }, database) => undoImportCommand(database, company, id)),
+    );
+
+  program
+    .command('export')
+    .description('export sales to a file')
+    .command('sales [file]')
+    .description('write all sales as CSV that imports back (default: to standard output)')
+    .requiredOption('--company <id>', 'the company')
+    .action((file: string | undefined, { company }: CompanyOption) =>
+      run(({ exportSalesCommand }, database) => exportSalesCommand(database, company, file)),
+    );
+}

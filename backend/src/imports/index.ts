@@ -1,1 +1,2 @@
+export { exportSalesCommand, importSalesCommand, listImportsCommand, undoImportCommand } from './commands';
 export { importsApi } from './routes';

@@ -1,3 +1,102 @@
+import { z } from 'zod';
+import {
+  batchOutcome,
+  dateOut,
+  idParams,
+  instantOut,
+  pageOf,
+  pageQuery,
+  requiredText,
+  text,
+} from '../fields';
+import { IMPORT_FIELDS } from '../importChoices';
 import type { RouteTable } from './define';
+import { salesSummary } from './sales';
 
-export const importRoutes = {} as const satisfies RouteTable;
+const importField = z.enum(IMPORT_FIELDS);
+
+/** What someone has settled about a file. Whatever is left out is worked out from the file, or asked. */
+export const importChoices = z.strictObject({
+  map: z
+    .partialRecord(importField, text(200), `Use one of these fields: ${IMPORT_FIELDS.join(', ')}`)
+    .optional()
+    .describe('The column of each field. An empty name leaves the field unread'),
+  status: z
+    .record(text(200), z.enum(['sale', 'refund', 'voided', 'skip'], 'Use sale, refund, voided or skip'))
+    .optional()
+    .describe('What the rows with each status are'),
+  dateOrder: z.enum(['dmy', 'mdy', 'ymd'], 'Use dmy, mdy or ymd').optional(),
+  decimal: z.enum(['point', 'comma'], 'Use point or comma').optional(),
+  rows: z.enum(['sales', 'items', 'orders'], 'Use sales, items or orders').optional(),
+  sheet: text(200).optional(),
+  timezone: text(100).optional(),
+  encoding: text(40).optional(),
+  delimiter: z.enum(['comma', 'semicolon', 'tab', 'pipe'], 'Use comma, semicolon, tab or pipe').optional(),
+});
+export type ImportChoices = z.infer<typeof importChoices>;
+
+const question = z.object({
+  text: z.string(),
+  answers: z.array(z.object({ label: z.string(), choice: importChoices })),
+});
+export type ImportQuestion = z.infer<typeof question>;
+
+const badRow = z.object({ line: z.int(), column: z.string(), value: z.string(), cause: z.string() });
+export type BadRow = z.infer<typeof badRow>;
+
+const counted = z.array(z.object({ what: z.string(), count: z.int() }));
+
+const summary = z.object({
+  readAs: z.array(z.object({ what: z.string(), value: z.string() })),
+  dates: z.object({ first: dateOut, last: dateOut }),
+  figures: salesSummary.describe("Of the file's sales, new or not"),
+  outcome: batchOutcome,
+  notes: counted,
+  skipped: counted,
+});
+export type ImportSummary = z.infer<typeof summary>;
+
+const columns = z.object({ names: z.array(z.string()), used: z.partialRecord(importField, z.string()) });
+export type ImportColumns = z.infer<typeof columns>;
+
+const fileCheck = z.discriminatedUnion('verdict', [
+  z.object({ verdict: z.literal('question'), question }),
+  z.object({ verdict: z.literal('bad_rows'), columns, count: z.int(), first: z.array(badRow) }),
+  z.object({ verdict: z.literal('good'), columns, summary }),
+]);
+export type FileCheck = z.infer<typeof fileCheck>;
+
+const pastImport = z.object({
+  id: z.string(),
+  fileName: z.string(),
+  createdAt: instantOut,
+  status: z.enum(['applying', 'done', 'undoing', 'undone']),
+  toWrite: z.int().describe('How many sales it was found to add or update'),
+  added: z.int(),
+  updated: z.int(),
+});
+export type PastImport = z.infer<typeof pastImport>;
+
+const upload = z.object({
+  name: requiredText(255),
+  choices: text(8000).optional().describe('JSON: the `choice` of each answer given so far, merged'),
+});
+
+export const importRoutes = {
+  'POST /imports/check': {
+    summary: 'Reads the file sent as application/octet-stream, and says what it understood. Writes nothing',
+    query: upload,
+    reply: fileCheck,
+  },
+  'POST /imports': {
+    summary: 'Checks and accepts the file sent as application/octet-stream. Its sales are then written',
+    query: upload,
+    reply: z.object({ summary, import: pastImport.nullable().describe('Null when nothing in it was new') }),
+  },
+  'GET /imports': { summary: 'Past imports, newest first', query: pageQuery, reply: pageOf(pastImport) },
+  'POST /imports/:id/undo': {
+    summary: 'Starts to remove the sales that an import added',
+    params: idParams,
+    reply: pastImport,
+  },
+} as const satisfies RouteTable;

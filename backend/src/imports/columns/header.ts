@@ -1,0 +1,85 @@
+import { IMPORT_FIELDS } from '@sales-dashboard/contract/importChoices';
+import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
+import { badFile, Doubt, shown } from '../stops';
+import { isEmpty, textOf, type Row, type Table } from '../tables/table';
+import { splitOffCurrency } from '../values/currencies';
+import { wordOf } from '../values/words';
+import { USUAL_NAMES } from './usualNames';
+
+export interface Column {
+  index: number;
+  /** Unique in the file: a blank or repeated name is given its position. */
+  name: string;
+  /** Its name, to be looked up: "Total (EUR)" is "total". */
+  word: string;
+}
+
+export interface Header {
+  table: Table;
+  row: Row;
+  columns: Column[];
+  /** How many fields have a column in it. */
+  known: number;
+}
+
+const MAX_ROWS_ABOVE = 50;
+const MAX_COLUMNS = 1000;
+
+function headerOf(table: Table, row: Row, choices: ImportChoices): Header {
+  const names = row.cells.slice(0, MAX_COLUMNS).map((cell) => shown(textOf(cell)));
+  const columns = names.map((name, index) => ({
+    index,
+    name: name && names.indexOf(name) === index ? name : `${name || 'Column'} (${index + 1})`,
+    word: wordOf(splitOffCurrency(name).rest.replace(/[([].*[)\]]/, '')),
+  }));
+  const present = new Set(columns.flatMap(({ name, word }) => [word, wordOf(name)]).filter(Boolean));
+  const known = IMPORT_FIELDS.filter((field) =>
+    [wordOf(choices.map?.[field] ?? ''), ...USUAL_NAMES[field].flat()].some((word) => present.has(word)),
+  );
+  return { table, row, columns, known: known.length };
+}
+
+/** The row near the top that names the most fields. A title has one name at most, so width then decides. */
+async function headerIn(table: Table, choices: ImportChoices): Promise<Header | undefined> {
+  const top: Row[] = [];
+  for await (const { rows } of table.read()) {
+    top.push(...rows.filter((row) => !isEmpty(row)).slice(0, MAX_ROWS_ABOVE));
+    if (top.length >= MAX_ROWS_ABOVE) break;
+  }
+  const fit = ({ known }: Header): number => (known > 1 ? known : 0);
+  const width = ({ row }: Header): number => row.cells.filter((cell) => textOf(cell) !== '').length;
+  const named = ({ row }: Header): number => Number(row.cells.every((cell) => !/^\W*\d/.test(textOf(cell))));
+  return top
+    .map((row) => headerOf(table, row, choices))
+    .filter((header) => width(header) > 1)
+    .sort((one, other) => fit(other) - fit(one) || named(other) - named(one) || width(other) - width(one))[0];
+}
+
+/** Finds the sheet that holds the sales, and its row of column names. */
+export async function findHeader(tables: readonly Table[], choices: ImportChoices): Promise<Header> {
+  const chosen = tables.filter(({ sheet }) => [undefined, sheet].includes(choices.sheet));
+  if (chosen.length === 0) throw badFile(`The file has no sheet named "${choices.sheet}".`);
+
+  const headers: Header[] = [];
+  for (const table of chosen) {
+    const header = await headerIn(table, choices);
+    if (header) headers.push(header);
+  }
+  const likely = headers.filter(({ known }) => known > 1);
+  const candidates = likely.length > 0 ? likely : headers;
+  if (candidates.length > 1) {
+    throw new Doubt(
+      'More than one sheet could hold the sales. Which is to be imported?',
+      candidates.map(({ table: { sheet = '' } }) => [shown(sheet), { sheet }]),
+    );
+  }
+  if (candidates[0]) return candidates[0];
+  if (choices.delimiter || chosen[0]?.sheet !== undefined) {
+    throw badFile('No row of column names was found. The file needs a column of dates and one of totals.');
+  }
+  throw new Doubt('No row of column names was found. What separates the columns?', [
+    ['Commas', { delimiter: 'comma' }],
+    ['Semicolons', { delimiter: 'semicolon' }],
+    ['Tabs', { delimiter: 'tab' }],
+  ]);
+}

@@ -1,0 +1,64 @@
+import { setTimeout } from 'node:timers/promises';
+import { MINUTE } from '@sales-dashboard/contract/calendar';
+import type { Database } from '../../db/database';
+import { writeCompany } from '../../ledger/companyWrite';
+import type { ImportRow } from './pastImports';
+import { takeStep } from './steps';
+
+const UNFINISHED: ImportRow['status'][] = ['applying', 'undoing', 'dropping'];
+/** SQLite has no queue for its write lock. Other writers get it only by finding it free. */
+const GAP_MS = 3;
+const STALLED_AFTER_MS = 10 * MINUTE;
+
+interface Finishing {
+  signal?: AbortSignal;
+  onStep?(row: ImportRow): void;
+}
+
+/** Works on an import, in short transactions, until it is written, undone or dropped. */
+export async function finishImport(
+  database: Database,
+  { company_id, id }: ImportRow,
+  { signal, onStep }: Finishing = {},
+): Promise<ImportRow | undefined> {
+  for (;;) {
+    signal?.throwIfAborted();
+    const row = await writeCompany(database, company_id, (write) => takeStep(write, id));
+    if (!row || !UNFINISHED.includes(row.status)) return row;
+    onStep?.(row);
+    if (database.engine === 'sqlite') await setTimeout(GAP_MS);
+  }
+}
+
+/** Finishes what other processes left. With `idleMs`, passes over those that are still being worked on. */
+export async function finishImports(
+  database: Database,
+  { companyId, idleMs, signal }: { companyId?: string; idleMs?: number; signal?: AbortSignal },
+): Promise<void> {
+  const open = await database.query
+    .selectFrom('imports')
+    .selectAll()
+    .where('status', 'in', ['staging', ...UNFINISHED])
+    .$if(companyId !== undefined, (query) => query.where('company_id', '=', companyId ?? ''))
+    .orderBy('seq')
+    .execute();
+
+  for (const row of open) {
+    const idleFor = Date.now() - row.touched_at;
+    if (row.status === 'staging') {
+      if (idleFor > STALLED_AFTER_MS) await dropStaged(database, row);
+    } else if (idleMs === undefined || idleFor >= idleMs) await finishImport(database, row, { signal });
+  }
+}
+
+/** Removes an import whose file was never accepted, with what it had staged. */
+export async function dropStaged(database: Database, row: ImportRow): Promise<void> {
+  await database.query
+    .updateTable('imports')
+    .set({ status: 'dropping' })
+    .where('company_id', '=', row.company_id)
+    .where('id', '=', row.id)
+    .where('status', '=', 'staging')
+    .execute();
+  await finishImport(database, row);
+}

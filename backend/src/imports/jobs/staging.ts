@@ -1,0 +1,87 @@
+import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import type { FileCheck } from '@sales-dashboard/contract/routes/imports';
+import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
+import { writeCompany } from '../../ledger/companyWrite';
+import { conflict } from '../../refusal';
+import { checkFile, type FileJob } from '../checkFile';
+import { shown } from '../stops';
+import type { ImportRow } from './pastImports';
+import { dropStaged, finishImports } from './finishing';
+import { BATCH_SIZE } from './steps';
+
+/** Keeps the sales of a file in the database, out of every figure, until the whole file has been checked. */
+class Stage {
+  private row: ImportRow | undefined;
+  private waiting: IncomingSale[] = [];
+  private batches = 0;
+  private count = 0;
+
+  constructor(private readonly job: FileJob) {}
+
+  async keep(sales: readonly IncomingSale[]): Promise<void> {
+    this.waiting.push(...sales);
+    while (this.waiting.length >= BATCH_SIZE) await this.store(this.waiting.splice(0, BATCH_SIZE));
+  }
+
+  /** From here on the import is bound to be finished. Null if it has nothing to write. */
+  async accept(): Promise<ImportRow | null> {
+    if (this.waiting.length > 0) await this.store(this.waiting.splice(0));
+    const { row, job } = this;
+    if (!row) return null;
+    const accepted = await writeCompany(job.database, job.company.id, ({ trx }) =>
+      trx
+        .updateTable('imports')
+        .set({ status: 'applying', to_write: this.count, touched_at: Date.now() })
+        .where('id', '=', row.id)
+        .where('company_id', '=', row.company_id)
+        .where('status', '=', 'staging')
+        .returningAll()
+        .executeTakeFirstOrThrow(() => conflict('The import stalled and was dropped. Run it again.')),
+    );
+    this.row = undefined;
+    return accepted;
+  }
+
+  async discard(): Promise<void> {
+    if (this.row) await dropStaged(this.job.database, this.row);
+  }
+
+  private async store(sales: readonly IncomingSale[]): Promise<void> {
+    const { database, company, file } = this.job;
+    const now = Date.now();
+    this.row ??= await database.query
+      .insertInto('imports')
+      .values({
+        company_id: company.id,
+        id: randomBytes(6).toString('hex'),
+        file_name: shown(file.name),
+        status: 'staging',
+        created_at: now,
+        touched_at: now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    const batch = { import_seq: this.row.seq, position: this.batches++, sales: JSON.stringify(sales) };
+    await database.query.transaction().execute(async (trx) => {
+      await trx.updateTable('imports').set({ touched_at: now }).where('seq', '=', batch.import_seq).execute();
+      await trx.insertInto('import_batches').values(batch).execute();
+    });
+    this.count += sales.length;
+    await setImmediate();
+  }
+}
+
+/** Checks a file and, if it is good, commits to importing it. `finishImport` then writes its sales. */
+export async function stageImport(job: FileJob): Promise<{ check: FileCheck; accepted: ImportRow | null }> {
+  // Its sales are matched with those that are stored, so earlier work has to be complete.
+  await finishImports(job.database, { companyId: job.company.id, signal: job.signal });
+  const stage = new Stage(job);
+  try {
+    const check = await checkFile(job, (sales) => stage.keep(sales));
+    return { check, accepted: check.verdict === 'good' ? await stage.accept() : null };
+  } finally {
+    await stage.discard();
+  }
+}

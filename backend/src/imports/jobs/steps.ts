@@ -1,0 +1,95 @@
+import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
+import type { Updateable } from 'kysely';
+import type { Tables } from '../../db/tables';
+import type { CompanyWrite } from '../../ledger/companyWrite';
+import { saleEntry, saveSales } from '../../sales';
+import type { ImportRow } from './pastImports';
+
+/** The sales in one transaction: few enough that a request waiting behind it does not notice. */
+export const BATCH_SIZE = 500;
+const BATCHES_DROPPED_AT_ONCE = 50;
+
+type Progress = Pick<Updateable<Tables['imports']>, 'status' | 'added' | 'updated'>;
+
+/** Removes the first staged batches, and says whether there were any. */
+async function dropBatches({ trx }: CompanyWrite, { seq }: ImportRow, count: number): Promise<boolean> {
+  const first = trx
+    .selectFrom('import_batches')
+    .select('position')
+    .where('import_seq', '=', seq)
+    .orderBy('position')
+    .limit(count);
+  const { numDeletedRows } = await trx
+    .deleteFrom('import_batches')
+    .where('import_seq', '=', seq)
+    .where('position', 'in', first)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
+}
+
+async function applyBatch(write: CompanyWrite, row: ImportRow): Promise<Progress> {
+  const batch = await write.trx
+    .selectFrom('import_batches')
+    .select('sales')
+    .where('import_seq', '=', row.seq)
+    .orderBy('position')
+    .limit(1)
+    .executeTakeFirst();
+  if (!batch) return { status: 'done' };
+
+  const { outcome } = await saveSales(write, JSON.parse(batch.sales) as IncomingSale[], row.id);
+  await dropBatches(write, row, 1);
+  return { added: row.added + outcome.added, updated: row.updated + outcome.updated };
+}
+
+async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress> {
+  const { trx, company, postings } = write;
+  if (await dropBatches(write, row, BATCHES_DROPPED_AT_ONCE)) return {};
+
+  // Asked for by import alone, whose id is random, so that the planner takes that index.
+  const some = trx.selectFrom('sales').select('seq').where('import_id', '=', row.id).limit(BATCH_SIZE);
+  const removed = await trx
+    .deleteFrom('sales')
+    .where('seq', 'in', some)
+    .returning(['id', 'bucket', 'paid_at', 'total'])
+    .execute();
+  if (removed.length === 0) return { status: 'undone' };
+
+  for (const sale of removed) postings.replace(saleEntry(sale), undefined);
+  const ids = removed.map(({ id }) => id);
+  await trx
+    .deleteFrom('sale_lines')
+    .where('company_id', '=', company.id)
+    .where('sale_id', 'in', ids)
+    .execute();
+  return {};
+}
+
+/**
+ * Does the next piece of whatever an import needs, and gives its row as it then is: undefined once it is
+ * dropped. The company is locked, so any number of processes can take turns at one import.
+ */
+export async function takeStep(write: CompanyWrite, id: string): Promise<ImportRow | undefined> {
+  const { trx, company } = write;
+  const row = await trx
+    .selectFrom('imports')
+    .selectAll()
+    .where('company_id', '=', company.id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+  if (row?.status === 'dropping') {
+    if (await dropBatches(write, row, BATCHES_DROPPED_AT_ONCE)) return row;
+    await trx.deleteFrom('imports').where('seq', '=', row.seq).execute();
+    return undefined;
+  }
+  if (row?.status !== 'applying' && row?.status !== 'undoing') return row;
+
+  const progress = await (row.status === 'applying' ? applyBatch : undoBatch)(write, row);
+  return trx
+    .updateTable('imports')
+    .set({ ...progress, touched_at: Date.now() })
+    .where('seq', '=', row.seq)
+    .returningAll()
+    .executeTakeFirst();
+}

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { toDecimal } from '@sales-dashboard/contract/money';
+import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { integerAt } from '../db/expressions';
+import type { CompanyRow } from '../ledger/companyWrite';
+import type { StoredSale } from '../sales';
+import type { FileSale } from './reading/fileSales';
+import { fingerprint, Occurrences } from './reading/occurrences';
+
+export interface Match {
+  sale: FileSale;
+  /** The stored sale that it is. */
+  stored: StoredSale | undefined;
+  /** What has to be saved, unless the stored sale is right as it is. */
+  write: IncomingSale | undefined;
+}
+
+function agree(given: string | undefined, stored: string | null): boolean {
+  return given === undefined || stored === null || given === stored;
+}
+
+/** Of two sales with one time and total: nothing that both of them state tells them apart. */
+function isSameSale(sale: FileSale, stored: StoredSale): boolean {
+  return (
+    agree(sale.number, stored.number) &&
+    agree(sale.location, stored.location) &&
+    (sale.number === stored.number || agree(sale.method, stored.payment_method))
+  );
+}
+
+function changes(sale: FileSale, stored: StoredSale): boolean {
+  const kept = (given: string | undefined, value: string | null): boolean => (given ?? value) === value;
+  return !(
+    sale.paidAt === stored.paid_at &&
+    Number(sale.total) === stored.total &&
+    kept(sale.method, stored.payment_method) &&
+    kept(sale.number, stored.number) &&
+    kept(sale.clientId, stored.client_id) &&
+    kept(sale.userId, stored.user_id) &&
+    kept(sale.location, stored.location)
+  );
+}
+
+/**
+ * Finds the sales of a file that the company already has: by id, or else by what they say, which also
+ * finds those that came from a till or from an export with other columns. No stored sale is matched twice.
+ */
+export class Matcher {
+  private readonly claimed = new Occurrences();
+
+  constructor(
+    private readonly database: Database,
+    private readonly company: CompanyRow,
+  ) {}
+
+  async match(sales: readonly FileSale[]): Promise<Match[]> {
+    const byId = new Map((await this.withIds(sales)).map((stored) => [stored.id, stored]));
+    const known = sales.map(({ id, idSource }) => {
+      const stored = byId.get(id);
+      return stored && (this.claim(stored) || idSource !== 'made') ? stored : undefined;
+    });
+    const unknown = sales.filter(({ idSource }, index) => idSource === 'made' && !known[index]);
+    const alike = await this.alike(unknown);
+
+    return sales.map((sale, index) => {
+      const candidates =
+        sale.idSource === 'made' && alike.size > 0 && alike.get(`${sale.paidAt} ${sale.total}`);
+      const stored = known[index] ?? this.claimOneOf(candidates || [], sale);
+      // Its own id has gone to an earlier row that said less.
+      const id = stored?.id ?? (byId.has(sale.id) ? `${sale.id}-${randomUUID().slice(0, 8)}` : sale.id);
+      return { sale, stored, write: this.writeFor(id, sale, stored) };
+    });
+  }
+
+  private claim({ id }: StoredSale): boolean {
+    return this.claimed.add(fingerprint(id)) === 1;
+  }
+
+  private claimOneOf(candidates: StoredSale[], sale: FileSale): StoredSale | undefined {
+    const index = candidates.findIndex((stored) => isSameSale(sale, stored) && this.claim(stored));
+    return index < 0 ? undefined : candidates.splice(index, 1)[0];
+  }
+
+  private writeFor(id: string, sale: FileSale, stored: StoredSale | undefined): IncomingSale | undefined {
+    const { paidAt, method, number, clientId, userId, location, voided, idSource } = sale;
+    const total = toDecimal(sale.total, this.company.scale);
+    if (stored) {
+      const voids = voided && stored.bucket !== 'voided';
+      if (idSource === 'made') {
+        return voids
+          ? { id, paidAt: stored.paid_at, total, paymentMethod: stored.payment_method, voided }
+          : undefined;
+      }
+      if (!voids && !changes(sale, stored)) return undefined;
+    }
+    const paymentMethod = method ?? stored?.payment_method ?? 'other';
+    return {
+      id,
+      paidAt,
+      total,
+      paymentMethod,
+      number,
+      clientId,
+      userId,
+      location,
+      voided: voided || undefined,
+    };
+  }
+
+  private async withIds(sales: readonly FileSale[]): Promise<StoredSale[]> {
+    const ids = this.database.jsonRows(sales.map(({ id }) => [id]));
+    const { rows } = await sql<StoredSale>`
+      select sales.* from ${ids} as item cross join sales
+      where company_id = ${this.company.id} and sales.id = item.value->>0`.execute(this.database.query);
+    return rows;
+  }
+
+  /** The stored sales that have the time and total of one of these, keyed by both. */
+  private async alike(sales: readonly FileSale[]): Promise<Map<string, StoredSale[]>> {
+    const { database, company } = this;
+    const found = new Map<string, StoredSale[]>();
+    if (sales.length === 0) return found;
+    const listOf = (values: number[]): unknown =>
+      sql`(select ${integerAt(0)} from ${database.jsonRows([...new Set(values)].map((value) => [value]))} as item)`;
+    const { rows } = await sql<StoredSale>`
+      select * from sales where company_id = ${company.id}
+      and paid_at in ${listOf(sales.map(({ paidAt }) => paidAt))}
+      and total in ${listOf(sales.map(({ total }) => Number(total)))}`.execute(database.query);
+    for (const stored of rows) {
+      const key = `${stored.paid_at} ${stored.total}`;
+      const group = found.get(key);
+      if (group) group.push(stored);
+      else found.set(key, [stored]);
+    }
+    return found;
+  }
+}

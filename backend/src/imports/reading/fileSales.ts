@@ -1,0 +1,87 @@
+import type { Instant } from '@sales-dashboard/contract/calendar';
+import type { Minor } from '@sales-dashboard/contract/money';
+import type { PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+import type { Plan } from '../columns/plan';
+import { shown } from '../stops';
+import { textOf } from '../tables/table';
+import type { Findings } from './findings';
+import { fingerprint, Occurrences } from './occurrences';
+import type { RowSale } from './rowReader';
+
+/** A sale or refund from a file, ready to be matched with those that are stored. */
+export interface FileSale extends Pick<RowSale, 'number' | 'clientId' | 'userId' | 'location' | 'voided'> {
+  id: string;
+  /**
+   * - `given`: the file's own id, under which the sale may change.
+   * - `made`: made from what the row says, so the same row gets the same id in any file.
+   * - `refund`: made from the order that it is for, as later exports may show a larger refund.
+   */
+  idSource: 'given' | 'made' | 'refund';
+  paidAt: Instant;
+  total: Minor;
+  /** Undefined where the file gives no methods at all. */
+  method: PaymentMethod | undefined;
+}
+
+/** Gives each sale its id, and each refunded amount a record of its own. */
+export class SaleNames {
+  private readonly seen = new Occurrences();
+
+  constructor(
+    private readonly plan: Plan,
+    private readonly findings: Findings,
+  ) {}
+
+  recordsOf(sale: RowSale): FileSale[] {
+    if (sale.id !== undefined && !this.isFirstWithId(sale, sale.id)) return [];
+    const { paidAt, total, number, location, clientId, userId, voided, refunded } = sale;
+    const method = this.methodOf(sale);
+    const id = sale.id ?? this.madeId(paidAt, fingerprint(paidAt, total, method, number, location));
+    const idSource = sale.id === undefined ? 'made' : 'given';
+    const record: FileSale = {
+      id,
+      idSource,
+      paidAt,
+      total,
+      method,
+      number,
+      location,
+      clientId,
+      userId,
+      voided,
+    };
+    if (refunded === 0n || total < 0n) return [record];
+
+    if (!voided) this.findings.notes.add('Refunds dated as their sale, as the file gives no date');
+    const refundId = this.madeId(paidAt, fingerprint('refund', paidAt, sale.id ?? number ?? total));
+    return [record, { ...record, id: refundId, idSource: 'refund', total: -refunded }];
+  }
+
+  /** It starts with the time, so that the sales of one import are neighbours in the index. */
+  private madeId(paidAt: Instant, print: string): string {
+    const occurrence = this.seen.add(print);
+    return `i${paidAt.toString(36)}-${print.slice(0, 12)}${occurrence > 1 ? `-${occurrence}` : ''}`;
+  }
+
+  private isFirstWithId({ row, paidAt, total, method, voided }: RowSale, id: string): boolean {
+    const contents = fingerprint('id', id, paidAt, total, method, String(voided));
+    if (this.seen.add(contents) > 1)
+      return this.findings.skip('Repeat of an earlier row with its id') ?? false;
+    if (this.seen.add(fingerprint('id', id)) === 1) return true;
+    const cause =
+      'An earlier row gives this id to another sale. If it is a receipt number, read it as the number';
+    return this.findings.refuse(row, this.plan.fields.id ?? this.plan.fields.total, cause) ?? false;
+  }
+
+  private methodOf({ method, row }: RowSale): PaymentMethod | undefined {
+    const { notes } = this.findings;
+    if (method === undefined) notes.add('No payment method column, counted as Other');
+    else if (method === 'blank') notes.add('Blank payment method, counted as Other');
+    else if (method === 'split') notes.add('Split payment, counted as Other');
+    else if (method === 'unknown') {
+      const spelling = shown(textOf(row.cells[this.plan.fields.paymentMethod?.index ?? -1]));
+      notes.add(`Unknown method "${spelling}", counted as Other`, 'More unknown methods, counted as Other');
+    } else return method;
+    return method && 'other';
+  }
+}

@@ -1,0 +1,51 @@
+import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
+import type { Cell } from '../tables/table';
+
+export type DecimalMark = NonNullable<ImportChoices['decimal']>;
+
+/** An amount as a plain decimal, under each decimal mark that it can be read with. */
+export type WrittenAmount = Record<DecimalMark, string | undefined> & {
+  /** A currency's sign or code, or whatever else stood beside the digits. */
+  sign: string;
+};
+
+const MAX_LENGTH = 60;
+const PLAIN = /^-?\d{1,12}\.\d\d?$/;
+// A point after a letter ends an abbreviation, as in "Fr.50".
+const PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,](?:-+|(?=\s|$)))?(\D*)$/u;
+
+function digitsPattern(mark: string, group: string): RegExp {
+  const separator = `[${group}'’ ]`;
+  return new RegExp(`^(\\d*|[1-9]\\d{0,2}(?:${separator}\\d{2,3})*${separator}\\d{3})(?:[${mark}](\\d+))?$`);
+}
+
+const DIGITS = { point: digitsPattern('.', ','), comma: digitsPattern(',', '.') };
+
+function decimalOf(digits: string, mark: DecimalMark, minus: string): string | undefined {
+  const [, whole, fraction] = DIGITS[mark].exec(digits) ?? [];
+  if (whole === undefined) return undefined;
+  return `${minus}${whole.replace(/\D/g, '') || '0'}${fraction ? `.${fraction}` : ''}`;
+}
+
+/** Null where the cell is not an amount under either mark. */
+export function readAmount(cell: Cell): WrittenAmount | null {
+  if (typeof cell === 'number') {
+    const decimal = Math.abs(cell) < 1e-6 ? '0' : String(cell);
+    return /^-?[\d.]+$/.test(decimal) ? { point: decimal, comma: decimal, sign: '' } : null;
+  }
+  if (PLAIN.test(cell)) return { point: cell, comma: undefined, sign: '' };
+
+  const text = cell
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .replace(/[−–—]/g, '-')
+    .trim();
+  const [, before = '', digits, after = ''] = (text.length <= MAX_LENGTH && PARTS.exec(text)) || [];
+  if (digits === undefined) return null;
+
+  const negation = `${before}0${after}`.replace(/[^-()0]/g, '');
+  if (!['0', '-0', '0-', '(0)'].includes(negation)) return null;
+  const minus = negation === '0' ? '' : '-';
+  const [point, comma] = [decimalOf(digits, 'point', minus), decimalOf(digits, 'comma', minus)];
+  return point || comma ? { point, comma, sign: (before + after).replace(/[-+()' ]/g, '') } : null;
+}

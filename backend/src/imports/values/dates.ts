@@ -1,0 +1,111 @@
+import { DAY, HOUR, MINUTE } from '@sales-dashboard/contract/calendar';
+import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
+import type { Cell } from '../tables/table';
+import { monthNamed } from './monthNames';
+
+export type DateOrder = NonNullable<ImportChoices['dateOrder']>;
+export const DATE_ORDERS: Record<DateOrder, string> = {
+  dmy: 'Day first',
+  mdy: 'Month first',
+  ymd: 'Year first',
+};
+
+export interface WrittenTime {
+  /** Milliseconds since midnight. */
+  time: number;
+  /** Milliseconds east of UTC, where the text says. */
+  offset?: number;
+}
+
+/** The wall-clock reading of a date's midnight under each order. It is NaN where there is no such date. */
+export type DayByOrder = Record<DateOrder, number>;
+
+export interface WrittenDate extends WrittenTime {
+  /** One reading where the text leaves no doubt about the order. */
+  day: number | DayByOrder;
+}
+
+const MAX_LENGTH = 80;
+const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
+const ISO_DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
+const TIME =
+  /(?<![\d:])(\d\d?)(?:[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)?|(?=\s*[ap]\.?\s?m\b))(?![\d:])\s*(?:([ap])\.?\s?m\b\.?)?\s*(z\b|utc|gmt)?\s*(?:([+-])(\d\d?):?(\d\d)?$)?/i;
+const FILLER =
+  /^(t|at|of|de|um|uhr|st|nd|rd|th|р|г|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?)$/i;
+
+function midnight(yearText: string, month: number, day: number): number {
+  const written = Number(yearText);
+  const year = yearText.length === 2 ? written + (written < 70 ? 2000 : 1900) : written;
+  const start = Date.UTC(year, month - 1, day);
+  const exists = month >= 1 && month <= 12 && day >= 1 && start < Date.UTC(year, month);
+  return exists && year >= 1900 && year < 2200 ? start : NaN;
+}
+
+function dayOf(text: string): WrittenDate['day'] {
+  const tokens =
+    (ISO_DAY.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text))?.slice(1) ??
+    text.match(/[\p{L}\p{M}]+|\d+/gu)?.filter((token) => !FILLER.test(token));
+  if (tokens?.length !== 3) return NaN;
+
+  const name = tokens.find((token) => !/^\d/.test(token));
+  const [first = '', second = '', third = ''] = tokens.filter((token) => token !== name);
+  if (name !== undefined) {
+    const [year, day] = first.length === 4 ? [first, second] : [second, first];
+    return midnight(year, monthNamed(name) ?? NaN, Number(day));
+  }
+  const ymd = midnight(first, Number(second), Number(third));
+  if (first.length === 4) return ymd;
+  const dmy = midnight(third, Number(second), Number(first));
+  const mdy = midnight(third, Number(first), Number(second));
+  return [dmy, mdy, ymd].every(Number.isNaN) ? NaN : { dmy, mdy, ymd };
+}
+
+function timeOf(match: RegExpExecArray): WrittenTime | null {
+  const [, hours, minutes = 0, seconds = 0, fraction = '', half, utc, sign, east = 0, eastMinutes = 0] =
+    match;
+  if (+minutes > 59 || +seconds > 59 || Number(hours) > (half ? 12 : 23) || +east > 14 || +eastMinutes > 59) {
+    return null;
+  }
+  const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
+  const time =
+    hour * HOUR + +minutes * MINUTE + +seconds * 1000 + Number(fraction.padEnd(3, '0').slice(0, 3));
+  const offset = (sign === '-' ? -1 : 1) * (+east * HOUR + +eastMinutes * MINUTE);
+  return { time, offset: utc || sign ? offset : undefined };
+}
+
+/** A count of days as Excel keeps it, or of seconds or milliseconds since 1970. */
+function countedDate(text: string): WrittenDate | null {
+  if (/^1\d{9}(\d{3})?$/.test(text)) {
+    const instant = Number(text.padEnd(13, '0'));
+    return { day: instant - (instant % DAY), time: instant % DAY, offset: 0 };
+  }
+  if (!/^[3-6]\d{4}([.,]\d+)?$/.test(text)) return null;
+  const reading = EXCEL_EPOCH + Math.round(Number(text.replace(',', '.')) * DAY);
+  return { day: reading - (reading % DAY), time: reading % DAY };
+}
+
+let lastDay: { text: string; day: WrittenDate['day'] } = { text: '', day: NaN };
+
+/** A date, with or without a time. Null where the cell is neither. */
+export function readDate(cell: Cell): WrittenDate | null {
+  const text = String(cell).trim();
+  if (text.length > MAX_LENGTH) return null;
+  const match = TIME.exec(text);
+  const clock = match ? timeOf(match) : { time: 0 };
+  const rest = match ? `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}` : text;
+  // Most rows have the date of the row before.
+  if (rest !== lastDay.text) lastDay = { text: rest, day: dayOf(rest) };
+  if (Number.isNaN(lastDay.day)) return countedDate(text);
+  return clock && { day: lastDay.day, time: clock.time, offset: clock.offset };
+}
+
+/** The time of day in a column of its own: on a clock, as Excel's fraction of a day, or after a date. */
+export function readTime(cell: Cell): WrittenTime | null {
+  const text = String(cell).trim();
+  // As text, "0.45" is too likely to be a quarter to one.
+  if (typeof cell === 'number' ? cell >= 0 && cell < 1 : /^0[.,]\d{3,}$/.test(text)) {
+    return { time: Math.round(Number(text.replace(',', '.')) * 86_400) * 1000 };
+  }
+  const match = text.length <= MAX_LENGTH ? TIME.exec(text.replace(/^(\d\d?)\.(\d\d)$/, '$1:$2')) : null;
+  return match?.[0].length === text.length ? timeOf(match) : readDate(cell);
+}
