@@ -1,0 +1,49 @@
+import type { PastImport } from '@sales-dashboard/contract/routes/imports';
+import { useState, type ReactElement } from 'react';
+import { useWrite } from '@/api/useWrite';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useFormats } from '@/format/useFormats';
+import { IMPORT_IDS } from '@/testIds/imports';
+
+export function PastImportCard({ past }: { past: PastImport }): ReactElement {
+  const { id, fileName, createdAt, status, toWrite, added, updated } = past;
+  const format = useFormats();
+  const [asking, setAsking] = useState(false);
+  const undo = useWrite('POST /imports/:id/undo');
+
+  const progress = {
+    applying: `Importing: ${format.number(added + updated)} of ${format.number(toWrite)}`,
+    done: `${format.count(added, 'record')} added${updated > 0 ? `, ${format.number(updated)} changed` : ''}`,
+    undoing: 'Undoing…',
+    undone: 'Undone',
+  };
+  const kept = updated > 0 ? ' Those that it changed keep their new values.' : '';
+  return (
+    <Card title={fileName} hint={format.dateTime(createdAt)} testID={IMPORT_IDS.past}>
+      <AppText tone="secondary">{progress[status]}</AppText>
+      {status === 'applying' || (status === 'done' && added > 0) ? (
+        <ActionButton
+          kind="danger"
+          needsServer
+          busy={undo.running}
+          testID={IMPORT_IDS.undo}
+          onPress={() => setAsking(true)}
+        >
+          Undo
+        </ActionButton>
+      ) : null}
+      <ConfirmDialog
+        visible={asking}
+        title={`Undo the import of ${fileName}?`}
+        message={`The sales that it added are removed from every figure.${kept}`}
+        confirmLabel="Undo import"
+        confirmTestID={IMPORT_IDS.undoConfirm}
+        onConfirm={() => undo.run({ params: { id } })}
+        onClose={() => setAsking(false)}
+      />
+    </Card>
+  );
+}

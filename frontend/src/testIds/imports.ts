@@ -1,0 +1,12 @@
+export const IMPORT_IDS = {
+  pick: 'import-pick',
+  question: 'import-question',
+  problem: 'import-problem',
+  total: 'import-total',
+  count: 'import-count',
+  confirm: 'import-confirm',
+  column: (field: string) => `import-column-${field}`,
+  past: 'import-past',
+  undo: 'import-undo',
+  undoConfirm: 'import-undo-confirm',
+};
