@@ -1,0 +1,121 @@
+import { expect, test } from 'vitest';
+import { sharedServer } from '../testing/sharedServer';
+import { fixture, Shop } from './fixtures/shop';
+
+const server = await sharedServer();
+const file = (header, ...rows) => [header, ...rows].join('\n');
+const plain = (...rows) => file('date,total,method', ...rows);
+const numbered = (...rows) => file('date,total,method,receipt', ...rows);
+const outcomeOf = async (shop, contents) => (await shop.import(contents)).summary.outcome;
+
+test('identical rows are separate sales, and neither a second run nor an overlap doubles them', async () => {
+  const shop = await Shop.open(server);
+  const first = plain('2025-03-01,1,cash', '2025-03-02,2,cash', '2025-03-02,2,cash');
+  await shop.import(first);
+  expect(await shop.import(first)).toMatchObject({ import: null, summary: { outcome: { unchanged: 3 } } });
+
+  const overlapping = plain('2025-03-02,2,card', ...Array(3).fill('2025-03-02,2,cash'));
+  expect(await outcomeOf(shop, overlapping)).toEqual({ added: 2, updated: 0, unchanged: 2 });
+  expect(await shop.figures()).toMatchObject({ count: 5, total: '9.00' });
+});
+
+test('an export with numbers and one without are the same sales, in either order', async () => {
+  const files = [
+    numbered('2025-03-01 10:00,2,cash,A', '2025-03-01 10:00,2,cash,B'),
+    plain(...Array(3).fill('2025-03-01 10:00,2,cash')),
+  ];
+  for (const order of [files, files.toReversed()]) {
+    const shop = await Shop.open(server);
+    for (const contents of [...order, ...order]) await shop.import(contents);
+    expect(await shop.figures()).toMatchObject({ count: 3, total: '6.00' });
+  }
+});
+
+test('different sales that share a receipt number all stay', async () => {
+  const shop = await Shop.open(server);
+  await shop.import(numbered('2025-03-01,5,cash,1', '2025-03-02,5,cash,1'));
+  const { summary } = await shop.import(numbered('2025-03-01,7,cash,1', '2025-03-01,5,cash,2'));
+  expect(await shop.figures()).toMatchObject({ count: 4, total: '22.00' });
+  expect(summary.notes).toEqual([{ what: expect.stringContaining('not in this file'), count: 1 }]);
+});
+
+test('a later export voids, enlarges a refund and updates by id', async () => {
+  const shop = await Shop.open(server);
+  const orders = fixture('shopify.csv');
+  await shop.import(orders);
+  const later = orders
+    .replace('Deposit,20.00', 'Deposit,45.00')
+    .replace('10.00,,Shopify', '10.00,2025-02-09,Shopify');
+  expect(await outcomeOf(shop, later)).toEqual({ added: 0, updated: 2, unchanged: 2 });
+  expect(await shop.figures()).toMatchObject({ count: 1, total: '5.00' });
+
+  await shop.import('id,date,total\nx,2025-03-01,1');
+  expect(await outcomeOf(shop, 'id,date,total\nx,2025-03-02,3')).toMatchObject({ added: 0, updated: 1 });
+  expect(await shop.figures()).toMatchObject({ count: 2, total: '8.00' });
+});
+
+test("undo removes what an import added, and leaves what it matched, a till's sale included", async () => {
+  const shop = await Shop.open(server);
+  const sale = { id: 'till-1', paidAt: '2025-03-01T10:00:00Z', total: '4', paymentMethod: 'card' } as const;
+  await shop.company.till.call('POST /sales', { body: { sales: [sale] } });
+  await shop.import(plain('2025-03-02,10,cash'));
+  const contents = plain(
+    '2025-03-01 10:00,4,card',
+    '2025-03-02,10,cash',
+    ...Array(1200).fill('2025-03-03,1,cash'),
+  );
+  const second = await shop.import(contents);
+  expect(await shop.figures()).toMatchObject({ count: 1202, total: '1214.00' });
+
+  const stranger = await server.addCompany();
+  const params = { id: second.import.id };
+  expect((await stranger.admin.send('POST /imports/:id/undo', { params })).statusCode).toBe(404);
+  expect((await stranger.admin.call('GET /imports')).items).toEqual([]);
+
+  await shop.undo(second.import);
+  expect(await shop.figures()).toMatchObject({ count: 2, total: '14.00' });
+  expect(await shop.sales()).toHaveLength(2);
+  expect((await shop.company.admin.call('GET /imports')).items).toMatchObject([
+    { status: 'undone', added: 1200 },
+    { status: 'done', added: 1 },
+  ]);
+  expect(await outcomeOf(shop, contents)).toMatchObject({ added: 1200 });
+});
+
+test('a bad last row leaves nothing behind, and a check writes nothing', async () => {
+  const shop = await Shop.open(server);
+  const rows = Array(6000).fill('2025-03-01,1,cash');
+  await expect(shop.import(plain(...rows, '2025-03-01,x,cash'))).rejects.toThrow('line 6002, column "total"');
+  expect(await shop.check(plain(...rows))).toMatchObject({ summary: { outcome: { added: 6000 } } });
+  expect(await shop.sales()).toEqual([]);
+  const { query } = server.database;
+  expect(await query.selectFrom('import_batches').select('position').execute()).toEqual([]);
+  expect(
+    await query.selectFrom('imports').select('id').where('company_id', '=', shop.company.id).execute(),
+  ).toEqual([]);
+});
+
+test('one file sent twice at once is imported once, and raises no notification', async () => {
+  const shop = await Shop.open(server);
+  const contents = plain(...Array(1500).fill(`${new Date().toISOString()},900000,cash`));
+  await Promise.all([shop.import(contents), shop.import(contents)]);
+  expect((await shop.figures()).count).toBe(1500);
+  expect((await shop.company.admin.call('GET /notifications')).items).toEqual([]);
+});
+
+test('an upload must be a file, within the size limit', async () => {
+  const { admin } = await server.addCompany();
+  expect((await admin.send('POST /imports', { query: { name: 'a.csv' }, body: {} })).statusCode).toBe(422);
+  const headers = {
+    ...admin.headers,
+    'content-type': 'application/octet-stream',
+    'content-length': '600000000',
+  };
+  const reply = await server.app.inject({
+    method: 'POST',
+    url: '/api/imports?name=a.csv',
+    headers,
+    payload: 'x',
+  });
+  expect([reply.statusCode, reply.json().message]).toEqual([413, expect.stringContaining('500 MB')]);
+});
