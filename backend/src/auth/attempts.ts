@@ -8,9 +8,20 @@ const WINDOW_MS = 15 * MINUTE;
 /** Each subject, such as an address with an email, and how many failures it is allowed in the window. */
 export type Allowances = Record<string, number>;
 
+async function takeBack(query: Queries, subjects: readonly string[]): Promise<void> {
+  for (const subject of subjects) {
+    await query
+      .updateTable('attempts')
+      .set((column) => ({ count: column('count', '-', 1) }))
+      .where('subject', '=', hashSecret(subject))
+      .where('count', '>', 0)
+      .execute();
+  }
+}
+
 /**
  * Runs a guess at a secret, refusing it once a subject has failed too often. The failure is
- * counted first and taken back on success, so guesses sent all at once are limited too.
+ * counted first, so guesses sent all at once are limited too, and taken back unless it happens.
  */
 export async function limitGuesses<T>(
   query: Queries,
@@ -20,6 +31,7 @@ export async function limitGuesses<T>(
   const now = Date.now();
   await query.deleteFrom('attempts').where('expires_at', '<=', now).execute();
 
+  const counted: string[] = [];
   for (const [subject, allowed] of Object.entries(allowances)) {
     const { count, expires_at } = await query
       .insertInto('attempts')
@@ -29,19 +41,15 @@ export async function limitGuesses<T>(
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    counted.push(subject);
     if (count > allowed) {
+      await takeBack(query, counted);
       const wait = expires_at - now;
       throw tooMany(`Too many attempts. Try again in ${Math.ceil(wait / MINUTE)} min.`, wait);
     }
   }
 
   const result = await guess();
-  for (const subject of Object.keys(allowances)) {
-    await query
-      .updateTable('attempts')
-      .set((column) => ({ count: column('count', '-', 1) }))
-      .where('subject', '=', hashSecret(subject))
-      .execute();
-  }
+  await takeBack(query, counted);
   return result;
 }

@@ -75,6 +75,12 @@ describe('sign-in', () => {
     expect((await signIn(email, TEST_PASSWORD, '127.0.0.9')).statusCode).toBe(200);
   });
 
+  test('a burst of right passwords leaves no lock behind', async () => {
+    const { email } = await server.addCompany();
+    await Promise.all(Array.from({ length: 22 }, () => signIn(email)));
+    expect((await signIn(email)).statusCode).toBe(200);
+  });
+
   test('no secret is stored as it was given', async () => {
     const { tokens } = await signedIn();
     const { query } = server.database;
