@@ -6,10 +6,8 @@ import { z } from 'zod';
 import { useWrite } from '@/api/useWrite';
 import { NumberField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
-import { Loaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { useCompany } from '@/session/hooks';
 import { SETTINGS_IDS } from '@/testIds/people';
 import { useCompanySettings } from './useCompanySettings';
@@ -63,13 +61,9 @@ function CompanySettingsForm({ taxRate, largeSale }: CompanySettings): ReactElem
 }
 
 export function CompanySettingsFormScreen(): ReactElement {
-  const query = useCompanySettings();
-  if (query.data) return <CompanySettingsForm {...query.data} />;
   return (
-    <Screen {...SCREEN} exit="close">
-      <ScrollBody>
-        <Loaded query={query}>{() => null}</Loaded>
-      </ScrollBody>
-    </Screen>
+    <LoadedForm {...SCREEN} query={useCompanySettings()}>
+      {(settings) => <CompanySettingsForm {...settings} />}
+    </LoadedForm>
   );
 }

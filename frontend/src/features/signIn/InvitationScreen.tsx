@@ -41,7 +41,7 @@ export function InvitationScreen(): ReactElement {
   }
 
   return (
-    <Screen name="invitation" title="Join a company" subtitle="With the code that its administrator gave you">
+    <Screen name="invitation" title="Join a company">
       <FormBody>
         <Card>
           <TextField
@@ -60,6 +60,7 @@ export function InvitationScreen(): ReactElement {
             control={control}
             name="code"
             label="Invitation code"
+            hint="The company's administrator gives it to you."
             testID={INVITATION_IDS.code}
             autoComplete="off"
             autoCapitalize="characters"

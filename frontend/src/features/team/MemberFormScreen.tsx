@@ -7,14 +7,14 @@ import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
-import { Loaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { useAppState } from '@/session/hooks';
 import { TEAM_IDS } from '@/testIds/people';
 import { ROLE_NAMES } from './roles';
 
+const SCREEN = 'member-form';
+const EDIT_TITLE = 'Edit user';
 const ROLES = Object.entries(ROLE_NAMES).map(([value, label]) => ({
   value,
   label,
@@ -53,8 +53,8 @@ function MemberForm({ member }: { member?: Member }): ReactElement {
 
   return (
     <FormScreen
-      name="member-form"
-      title={member ? 'Edit user' : 'New user'}
+      name={SCREEN}
+      title={member ? EDIT_TITLE : 'New user'}
       dirty={isDirty && !saved}
       saving={add.running || edit.running || saved !== null}
       finished={saved !== null && !toInvite}
@@ -98,13 +98,10 @@ function MemberForm({ member }: { member?: Member }): ReactElement {
 
 function EditMember({ id }: { id: string }): ReactElement {
   const query = useRead('GET /team/:id', { params: { id } });
-  if (query.data) return <MemberForm member={query.data} />;
   return (
-    <Screen name="member-form" title="Edit user" exit="close">
-      <ScrollBody>
-        <Loaded query={query}>{() => null}</Loaded>
-      </ScrollBody>
-    </Screen>
+    <LoadedForm name={SCREEN} title={EDIT_TITLE} query={query}>
+      {(member) => <MemberForm member={member} />}
+    </LoadedForm>
   );
 }
 

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePages } from '@/api/usePages';
 import { AddButton } from '@/components/ActionButton';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { useDebounced } from '@/lib/useDebounced';
+import { useSearch } from '@/lib/useSearch';
 import { TEAM_IDS } from '@/testIds/people';
 import { Presence } from './Presence';
 import { ROLE_NAMES } from './roles';
 
 export function TeamScreen(): ReactElement {
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim()) || undefined;
+  const { typed, setTyped, term: search } = useSearch();
   const pages = usePages('GET /team', { query: { search } }, { keepOffline: !search });
 
   return (
