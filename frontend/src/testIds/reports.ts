@@ -2,7 +2,7 @@ export const REPORT_IDS = {
   type: (type: string) => `report-type-${type}`,
   format: (format: string) => `report-format-${format}`,
   range: 'report-range',
-  user: 'report-user',
+  allUsers: 'report-user-all',
   generate: 'report-generate',
   progress: 'report-progress',
   failure: 'report-failure',

@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
+import { REPORTS } from '@sales-dashboard/contract/reports';
+import { useRef, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { ChipRow } from '@/components/ChipRow';
+import { DateRangeField } from '@/components/form/DateRangeField';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { REPORT_IDS } from '@/testIds/reports';
+import { FORMAT_CHOICES, PRESET_CHOICES, TYPE_CHOICES, TYPE_HINTS } from './choices';
+import { JobCard } from './JobCard';
+import { useReportForm } from './useReportForm';
+import { isUnderWay, useReportJob } from './useReportJob';
+import { UserField } from './UserField';
 
 export function ReportsScreen(): ReactElement {
-  return <Screen name="reports" title="Reports" />;
+  const { chosen, choose, request, rangeError, formatError, showServerErrors } = useReportForm();
+  const { job, starting, start, cancel } = useReportJob({ onFieldErrors: showServerErrors });
+  const { byDate, byUser } = REPORTS[chosen.type];
+  const body = useRef<ScrollView>(null);
+  const scrolledFor = useRef<string>(undefined);
+
+  function revealJob(): void {
+    if (scrolledFor.current !== job?.id) body.current?.scrollToEnd();
+    scrolledFor.current = job?.id;
+  }
+
+  return (
+    <Screen name="reports" title="Reports">
+      <ScrollBody ref={body}>
+        <FieldFrame label="Report" hint={TYPE_HINTS[chosen.type]}>
+          <ChipRow
+            label="Report"
+            choices={TYPE_CHOICES}
+            chosen={chosen.type}
+            onChoose={(type) => choose({ type })}
+          />
+        </FieldFrame>
+        {byDate ? (
+          <>
+            <FieldFrame label="Period">
+              <ChipRow
+                label="Period"
+                choices={PRESET_CHOICES}
+                chosen={typeof chosen.period === 'string' ? chosen.period : null}
+                onChoose={(period) => choose({ period })}
+              />
+            </FieldFrame>
+            <DateRangeField
+              value={{ from: request.from, to: request.to }}
+              onChange={(period) => choose({ period })}
+              error={rangeError}
+              testID={REPORT_IDS.range}
+            />
+          </>
+        ) : null}
+        {byUser ? <UserField chosen={chosen.user} onChoose={(user) => choose({ user })} /> : null}
+        <FieldFrame label="Format" error={formatError}>
+          <ChipRow
+            label="Format"
+            choices={FORMAT_CHOICES}
+            chosen={chosen.format}
+            onChoose={(format) => choose({ format })}
+          />
+        </FieldFrame>
+        <ActionButton
+          needsServer
+          busy={starting || isUnderWay(job)}
+          disabled={rangeError !== undefined}
+          onPress={() => start(request)}
+          testID={REPORT_IDS.generate}
+        >
+          Generate
+        </ActionButton>
+        {job ? (
+          <View onLayout={revealJob}>
+            <JobCard job={job} onCancel={cancel} />
+          </View>
+        ) : null}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,0 +1,159 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { readPdf, readXlsx } from '../backend/src/testing/readFiles';
+import { sell, signIn } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { expectUsable } from './support/quality';
+
+async function chooseRange(page: Page, from: string, to: string) {
+  await page.getByTestId('report-range-from').fill(from);
+  await page.getByTestId('report-range-to').fill(to);
+}
+
+async function downloadBy(page: Page, testId: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId(testId).click()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** Overrides what the server says of a job: first that it is running, then whatever is set. */
+async function overrideJobs(page: Page) {
+  let state: object = { status: 'running', progress: 40, fileUrl: null };
+  await page.route(/\/api\/reports\/[\w-]+$/, async (route) => {
+    if (route.request().method() !== 'GET') return route.continue();
+    const job = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...job, ...state } });
+  });
+  return (next: object) => void (state = next);
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+test.describe('on a device in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('acceptance 9: a movements report over 3 days, for All, opens as xlsx for sharing', async ({
+    page,
+    shop,
+  }) => {
+    const accounts = [{ id: 'till', type: 'cash' as const, name: 'Till' }];
+    await shop.till.call('POST /back-office/accounts', { body: { accounts } });
+    const movements = ['09T23:59', '10T00:00', '11T12:00', '12T23:59', '13T00:00'].map((time, index) => ({
+      id: time,
+      accountId: 'till',
+      kind: 'income' as const,
+      amount: String(10 ** index),
+      concept: time,
+      date: `2025-03-${time}:00+09:00`,
+      userId: index % 2 ? shop.userId : null,
+    }));
+    await shop.till.call('POST /back-office/movements', { body: { movements } });
+    // Chromium on a computer has no share sheet, so this stands in for a phone's.
+    await page.addInitScript(() => {
+      navigator.canShare = () => true;
+      navigator.share = async ({ files: [file] = [] } = {}) => {
+        const bytes = [...new Uint8Array(await file.arrayBuffer())];
+        Object.assign(window, { shared: { name: file.name, bytes } });
+      };
+    });
+
+    await signIn(page, shop, '/reports');
+    await page.getByTestId('report-type-movements').click();
+    await chooseRange(page, '2025-03-10', '2025-03-12');
+    await expect(page.getByTestId('report-user-all')).toHaveAttribute('aria-current', 'true');
+    await page.getByTestId('report-format-xlsx').click();
+    await page.getByTestId('report-generate').click();
+
+    const { name, bytes } = await (await page.waitForFunction('window.shared')).jsonValue();
+    expect(name).toBe('Movements-2025-03-10-to-2025-03-12.xlsx');
+    const { rows, summary } = await readXlsx(Uint8Array.from(bytes));
+    expect(rows.map((row) => row[2])).toEqual(['10T00:00', '11T12:00', '12T23:59']);
+    expect(summary).toMatchObject({ User: 'All', Income: 1110, 'Time zone': 'Asia/Tokyo' });
+  });
+});
+
+test('a PDF for one user of a large team downloads, and can be shared again', async ({
+  page,
+  server,
+  shop,
+}) => {
+  for (let index = 0; index < 9; index++) await server.addUser(shop.id, `clerk${index}@example.com`, 'staff');
+  const { userId } = await server.addUser(shop.id, 'zoe@example.com', 'staff');
+  await sell(shop, { total: '12.50', userId }, { total: '300' });
+  await signIn(page, shop, '/reports');
+  await page.getByLabel('Find a user').fill('zo');
+  await page.getByRole('button', { name: 'zoe' }).click();
+
+  for (const button of ['report-generate', 'report-share']) {
+    const { name, bytes } = await downloadBy(page, button);
+    expect(name).toMatch(/^Detailed-sales-.*\.pdf$/);
+    expect((await readPdf(bytes))[0]).toMatch(/User zoe[^]*Total received \$12\.50/);
+  }
+  await expectUsable(page);
+});
+
+test('a range that is backwards or too long is explained, and binds only reports that use it', async ({
+  page,
+  shop,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, shop, '/reports');
+  const generate = page.getByTestId('report-generate');
+  await chooseRange(page, '2024-01-01', '2024-12-31');
+  await expect(generate).toBeEnabled();
+  await chooseRange(page, '2024-01-01', '2025-01-01');
+  await expect(page.getByText('Choose at most 366 days. This range has 367')).toBeVisible();
+  await chooseRange(page, '2024-01-02', '2024-01-01');
+  await expect(page.getByText('The range must not end before it starts')).toBeVisible();
+  await expect(generate).toBeDisabled();
+  await expectUsable(page);
+
+  await page.getByTestId('report-type-stock').click();
+  await page.getByTestId('report-format-xlsx').click();
+  expect((await downloadBy(page, 'report-generate')).name).toMatch(/^Stock-levels-[\d-]{10}\.xlsx$/);
+});
+
+test('a job shows its progress, can be cancelled, and gives the reason when it fails', async ({
+  page,
+  server,
+  shop,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, shop, '/reports');
+  const answerWith = await overrideJobs(page);
+  await page.getByTestId('report-generate').click();
+  await expect(page.getByTestId('report-progress')).toHaveAttribute('aria-valuenow', '40');
+  await expect(page.getByTestId('report-progress')).toBeInViewport();
+  await expectUsable(page);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect.poll(() => server.database.query.selectFrom('report_jobs').select('id').execute()).toEqual([]);
+
+  answerWith({ status: 'failed', reason: 'The disk is full.' });
+  await page.getByTestId('report-generate').click();
+  await expect(page.getByTestId('report-failure')).toHaveText('The report failed. The disk is full.');
+  await expect(page.getByTestId('report-generate')).toBeEnabled();
+});
+
+test('a refusal is shown beside the format or with Retry, and offline nothing can be generated', async ({
+  page,
+  context,
+  shop,
+  setFaults,
+}) => {
+  await signIn(page, shop, '/reports');
+  await setFaults({ route: 'POST /reports', status: 422, fields: { format: 'Too large for a PDF' } });
+  await page.getByTestId('report-generate').click();
+  await expect(page.getByText('Too large for a PDF')).toBeVisible();
+  await page.getByTestId('report-format-xlsx').click();
+  await expect(page.getByText('Too large for a PDF')).toBeHidden();
+
+  await setFaults({ route: 'POST /reports', status: 500 });
+  await page.getByTestId('report-generate').click();
+  await expect(page.getByText('The stand-in answered 500')).toBeVisible();
+  await setFaults();
+  await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Retry' }).click()]);
+
+  await context.setOffline(true);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  for (const button of ['report-generate', 'report-share'])
+    await expect(page.getByTestId(button)).toBeDisabled();
+});

@@ -1,0 +1,111 @@
+import { MINUTE } from '@sales-dashboard/contract/calendar';
+import { REPORTS } from '@sales-dashboard/contract/reports';
+import type { ReportJob } from '@sales-dashboard/contract/routes/reports';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { useFormats } from '@/format/useFormats';
+import { REPORT_IDS } from '@/testIds/reports';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { useFile } from '../files';
+import { FORMAT_NAMES } from './choices';
+
+/** A year of sales can be tens of megabytes. */
+const DOWNLOAD_MS = 5 * MINUTE;
+
+function UnderWay({ job: { status, progress }, onCancel }: JobCardProps): ReactElement {
+  const { inset, accent } = usePalette();
+  return (
+    <>
+      <View
+        role="progressbar"
+        aria-label="Report progress"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={progress}
+        testID={REPORT_IDS.progress}
+        style={[styles.bar, { backgroundColor: inset }]}
+      >
+        <View style={[styles.bar, { backgroundColor: accent, width: `${progress}%` }]} />
+      </View>
+      <AppText face="small" tone="secondary">
+        {status === 'queued' ? 'Waiting to start…' : `Generating… ${progress}%`}
+      </AppText>
+      <ActionButton kind="other" onPress={onCancel}>
+        Cancel
+      </ActionButton>
+    </>
+  );
+}
+
+/** Opens the file as it appears: a PDF in the viewer, a workbook in the share sheet. */
+function Ready({ job: { id, format } }: Pick<JobCardProps, 'job'>): ReactElement {
+  const view = useFile('GET /reports/:id/file', 'view');
+  const share = useFile('GET /reports/:id/file', 'share');
+  const input = { params: { id }, timeoutMs: DOWNLOAD_MS };
+  const open = useEffectEvent(() => (format === 'pdf' ? view : share).run(input));
+  useEffect(() => open(), []);
+
+  return (
+    <View style={styles.buttons}>
+      {format === 'pdf' ? (
+        <ActionButton
+          kind="other"
+          icon="eye-outline"
+          needsServer
+          busy={view.running}
+          onPress={() => view.run(input)}
+          testID={REPORT_IDS.open}
+        >
+          Open
+        </ActionButton>
+      ) : null}
+      <ActionButton
+        kind="other"
+        icon="share-outline"
+        needsServer
+        busy={share.running}
+        onPress={() => share.run(input)}
+        testID={REPORT_IDS.share}
+      >
+        Share
+      </ActionButton>
+    </View>
+  );
+}
+
+interface JobCardProps {
+  job: ReportJob;
+  onCancel(): void;
+}
+
+export function JobCard({ job, onCancel }: JobCardProps): ReactElement {
+  const { dates } = useFormats();
+  const { title, byDate } = REPORTS[job.type];
+  const hint = [
+    job.status === 'done' && 'Ready',
+    FORMAT_NAMES[job.format],
+    byDate && dates(job.from, job.to),
+  ];
+  return (
+    <Card title={title} hint={hint.filter(Boolean).join(' · ')}>
+      {job.status === 'done' ? (
+        <Ready key={job.id} job={job} />
+      ) : job.status === 'failed' ? (
+        <AppText role="alert" tone="down" testID={REPORT_IDS.failure}>
+          The report failed. {job.reason}
+        </AppText>
+      ) : (
+        <UnderWay job={job} onCancel={onCancel} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: SPACE[2], borderRadius: CORNER.round },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE[2] },
+});
