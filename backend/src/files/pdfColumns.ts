@@ -1,9 +1,10 @@
 import { A4, MARGIN, type Slot } from './pdfPaper';
-import { isNumeric, type Column } from './table';
+import type { Column, Kind } from './table';
 
 /** Text is not squeezed below this while the page can still be turned on its side. */
 const COMFORTABLE_TEXT = 110;
 const NARROWEST_TEXT = 50;
+const NUMBERS: readonly Kind[] = ['count', 'amount', 'quantity', 'percent'];
 
 const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
 
@@ -29,10 +30,10 @@ export function layOut(columns: readonly Column[], needed: readonly number[]): P
   const share = (size[0] - pageFor(cap)) / columns.length;
   const widths = capped(cap).map((width) => width + share);
 
-  const slots = columns.map((column, index) => ({
+  const slots = columns.map(({ kind = 'text' }, index) => ({
     left: MARGIN + total(widths.slice(0, index)),
     width: widths[index] ?? 0,
-    alignRight: isNumeric(column),
+    alignRight: NUMBERS.includes(kind),
   }));
   return { size, slots };
 }

@@ -46,12 +46,8 @@ export interface Table {
 /** Told how much of the file has been written, in rows. */
 export type Progress = (rows: number) => void;
 
-export function isNumeric({ kind }: Column): boolean {
-  return kind === 'count' || kind === 'amount' || kind === 'quantity' || kind === 'percent';
-}
-
-export function stated(facts: readonly Fact[]): Fact[] {
-  return facts.filter(({ value }) => value !== null);
+export function stated(facts: readonly Fact[]): (Fact & { value: NonNullable<Cell> })[] {
+  return facts.flatMap(({ value, ...fact }) => (value === null ? [] : [{ ...fact, value }]));
 }
 
 /** `instead` says how to ask for fewer rows. */

@@ -1,10 +1,10 @@
 import type { Member } from '@sales-dashboard/contract/routes/team';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRead } from '@/api/hooks';
 import { ChipRow } from '@/components/ChipRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { SearchField } from '@/components/SearchField';
-import { useDebounced } from '@/lib/useDebounced';
+import { useSearch } from '@/lib/useSearch';
 import { REPORT_IDS } from '@/testIds/reports';
 
 export type ChosenUser = Pick<Member, 'id' | 'displayName'>;
@@ -19,10 +19,9 @@ interface UserFieldProps {
 }
 
 export function UserField({ chosen, onChoose }: UserFieldProps): ReactElement {
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim());
+  const { typed, setTyped, term: search } = useSearch();
   const team = useRead('GET /team', { query: {} });
-  const found = useRead('GET /team', { query: { search } }, { enabled: search !== '' });
+  const found = useRead('GET /team', { query: { search } }, { enabled: search !== undefined });
   const { data, error } = search ? found : team;
 
   const listed: ChosenUser[] = data?.items.slice(0, MOST_CHIPS) ?? [];
