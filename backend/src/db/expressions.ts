@@ -23,11 +23,21 @@ export function integerAt(position: number): RawBuilder<number> {
   return sql.raw(`cast(item.value->>${position} as bigint)`);
 }
 
-/** Whether a text column has one of these values, however many they are. */
-export function isAmong(database: Database, column: string, values: readonly string[]): RawBuilder<SqlBool> {
-  return database.engine === 'postgres'
-    ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select value from ${database.jsonRows(values)})`;
+/**
+ * Whether a row is this company's and has one of these ids, however many they are. Asked as pairs,
+ * because PostgreSQL would read all the rows of a company that is new to its statistics.
+ */
+export function isAmong(
+  database: Database,
+  companyId: string,
+  column: string,
+  ids: readonly string[],
+): RawBuilder<SqlBool> {
+  const pairs =
+    database.engine === 'postgres'
+      ? sql`select ${companyId}::text, unnest(${ids}::text[])`
+      : sql`select ${companyId}, value from ${database.jsonRows(ids)}`;
+  return sql`(company_id, ${sql.ref(column)}) in (${pairs})`;
 }
 
 /** Splits rows so that one statement stays under both engines' limits on parameters. */

@@ -33,8 +33,7 @@ async function readStored<Table extends RecordTable>(
   ids: string[],
 ): Promise<Map<string, Stored<Table>>> {
   const { rows } = await sql<Selectable<RecordColumns>>`
-    select * from ${sql.table(table)}
-    where company_id = ${company.id} and ${isAmong(database, 'id', ids)}`.execute(trx);
+    select * from ${sql.table(table)} where ${isAmong(database, company.id, 'id', ids)}`.execute(trx);
   return new Map(rows.map(({ seq: _seq, company_id: _company, ...row }) => [row.id, row as Stored<Table>]));
 }
 

@@ -40,8 +40,7 @@ async function replaceLines(write: CompanyWrite, sales: readonly IncomingSale[])
 
   await trx
     .deleteFrom('sale_lines')
-    .where('company_id', '=', company.id)
-    .where(isAmong(database, 'sale_id', [...rowsBySale.keys()]))
+    .where(isAmong(database, company.id, 'sale_id', [...rowsBySale.keys()]))
     .execute();
   await insertRows(write, 'sale_lines', [...rowsBySale.values()].flat());
 }

@@ -1,6 +1,6 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Database } from '../database';
-import { searchKey } from '../search/sqliteKey';
+import { searchKey, spanKey } from '../search/keys';
 import { addIndex } from './columns';
 
 const TIME_COLUMNS = { sales: 'paid_at', movements: 'moved_at', documents: 'issued_at' };
@@ -32,20 +32,23 @@ function sqliteIndexes(): RawBuilder<unknown>[] {
   ];
 }
 
-/** Where pg_trgm is missing or may not be created, a search finds the same rows by reading them all. */
+/** Where pg_trgm is missing or may not be created, a search finds the same rows by reading more. */
 function postgresIndexes(): RawBuilder<unknown>[] {
-  // Every search reads the whole pending list, so it is kept short.
-  const indexes = Object.keys(TIME_COLUMNS).map(
-    (table) => `create index ${table}_search on ${table}
-      using gin (search gin_trgm_ops) with (gin_pending_list_limit = 1024);`,
-  );
+  // Every lookup reads the whole pending list, so it is kept short.
+  const indexes = (trigrams: RawBuilder<unknown>): RawBuilder<unknown>[] =>
+    Object.entries(TIME_COLUMNS).map(
+      ([table, at]) => sql`create index ${sql.id(`${table}_search`)} on ${sql.table(table)}
+        using gin (${spanKey(sql.ref('company_id'), sql.ref(at))} ${trigrams})
+        with (gin_pending_list_limit = 256);`,
+    );
   return [
-    sql.raw(`do $$ begin
+    sql`do $$ begin
       create extension if not exists pg_trgm;
-      ${indexes.join('\n')}
+      ${sql.join(indexes(sql`, search gin_trgm_ops`), sql` `)}
     exception when insufficient_privilege or feature_not_supported or undefined_file or undefined_object then
-      raise warning 'Searches have no index, because pg_trgm cannot be used: %', sqlerrm;
-    end $$`),
+      raise warning 'Searches will be slower, because pg_trgm cannot be used: %', sqlerrm;
+      ${sql.join(indexes(sql``), sql` `)}
+    end $$`,
   ];
 }
 

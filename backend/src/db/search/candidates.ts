@@ -2,8 +2,8 @@ import type { Range } from '@sales-dashboard/contract/calendar';
 import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { sql, type RawBuilder } from 'kysely';
 import { holdsText } from '../expressions';
-import { inRange, listedIn, timeOf, type Listing } from './listing';
-import { DAY_END_IN_KEY, LAST_SEQ, searchKey, SEQ_IN_KEY } from './sqliteKey';
+import { asFilter, inRange, ofCompany, timeOf, type Listing } from './listing';
+import { DAY_END_IN_KEY, LAST_SEQ, searchKey, SEQ_IN_KEY, spanKey, spanStart } from './keys';
 
 export const MAX_CANDIDATES = 1000;
 
@@ -28,15 +28,28 @@ export function clientsNamed(companyId: string, search: string): RawBuilder<{ id
     where clients.company_id = ${companyId} and ${holdsText('clients.search', search)}`;
 }
 
-function byText(listing: Listing, search: string, range: Range): NewestRows {
-  const { database, companyId, table } = listing;
-  if (database.engine === 'postgres') {
-    // "offset 0" stops the planner from walking the time index in the hope of early matches.
-    return sql`select * from (
-      select seq, ${timeOf(listing)} as latest from ${sql.table(table)}
-      where ${listedIn(listing, range)} and ${holdsText('search', search)} offset 0
-    ) as matches order by latest desc ${LIMIT}`;
-  }
+/** Goes back through the spans that hold rows, and stops at the one that fills the limit. */
+function byTextOnPostgres(listing: Listing, search: string, range: Range): NewestRows {
+  const table = sql.table(listing.table);
+  const at = timeOf(listing);
+  const lastSpan = (condition: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`(select ${spanStart(at)} from ${table} where ${condition} order by ${at} desc limit 1)`;
+  const inSpan = sql`${spanKey(sql.ref('company_id'), at)} @> ${spanKey(sql.val(listing.companyId), sql.ref('spans.start'))}`;
+  return sql`
+    with recursive spans (start) as (
+      select ${lastSpan(inRange(listing, range))}
+      union all
+      select ${lastSpan(sql`${ofCompany(listing)} and ${at} < start`)}
+      from spans where start > ${range.from}
+    )
+    select matches.* from spans, lateral (
+      select seq, ${at} as latest from ${table}
+      where ${inSpan} and ${holdsText('search', search)} and ${asFilter(inRange(listing, range))}
+      order by latest desc ${LIMIT}
+    ) as matches where spans.start is not null ${LIMIT}`;
+}
+
+function byTextOnSqlite({ companyId, table }: Listing, search: string, range: Range): NewestRows {
   const index = sql.table(`${table}_search`);
   const phrase = `"${foldForSearch(search).replaceAll('"', '""')}"`;
   return sql`select ${SEQ_IN_KEY} as seq, ${DAY_END_IN_KEY} as latest from ${index}
@@ -64,6 +77,7 @@ export async function newestCandidates(
   range: Range,
   withClients: boolean,
 ): Promise<Candidates> {
+  const byText = listing.database.engine === 'postgres' ? byTextOnPostgres : byTextOnSqlite;
   const lookups = withClients ? [byText, byClient] : [byText];
   const found = await Promise.all(
     lookups.map(

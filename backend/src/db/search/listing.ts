@@ -21,15 +21,31 @@ export function timeOf({ table }: Listing): RawBuilder<number> {
   return sql.ref(`${table}.${SEARCHED_TABLES[table].at}`);
 }
 
+/** Hides a condition from the planner, so that it tests rows with it and picks no index for it. */
+export function asFilter(condition: RawBuilder<unknown>): RawBuilder<SqlBool> {
+  return sql`(${condition}) is true`;
+}
+
+/**
+ * Left alone, a planner may take a company for a few rows and any of its indexes for as good as
+ * another: SQLite has no statistics, and PostgreSQL's lag behind a new company.
+ */
+export function ofCompany({ database, table, companyId }: Listing): RawBuilder<SqlBool> {
+  const column = sql.ref(`${table}.company_id`);
+  return database.engine === 'sqlite'
+    ? sql`likely(${column} = ${companyId})`
+    : sql`${column} = (select ${companyId}::text)`;
+}
+
 export function inRange(listing: Listing, { from, to }: Range): RawBuilder<SqlBool> {
-  return sql`${sql.ref(`${listing.table}.company_id`)} = ${listing.companyId}
-    and ${timeOf(listing)} >= ${from} and ${timeOf(listing)} < ${to}`;
+  return sql`${ofCompany(listing)} and ${timeOf(listing)} >= ${from} and ${timeOf(listing)} < ${to}`;
 }
 
 /** The listing's rows in this range, whatever their text. */
 export function listedIn(listing: Listing, range: Range): RawBuilder<SqlBool> {
-  const values = Object.entries(listing.equal).map(
-    ([column, value]) => sql`${sql.ref(`${listing.table}.${column}`)} = ${value}`,
-  );
+  const values = Object.entries(listing.equal).map(([column, value]) => {
+    const condition = sql`${sql.ref(`${listing.table}.${column}`)} = ${value}`;
+    return listing.database.engine === 'sqlite' ? sql`unlikely(${condition})` : condition;
+  });
   return sql`${sql.join([inRange(listing, range), ...values], sql` and `)}`;
 }

@@ -14,7 +14,7 @@ import type { Database } from '../database';
 import { openDatabase } from '../open';
 import { connectPostgres } from '../postgres';
 import { MAX_CANDIDATES } from './candidates';
-import type { Listing } from './listing';
+import { listedIn, type Listing } from './listing';
 import { readListingPage } from './listingPage';
 import { ROWS_PER_SCAN, stretchesOf } from './stretches';
 
@@ -143,6 +143,19 @@ test('what is typed is text, never a pattern or a query', async () => {
   for (const number of numbers) expect(await find(number)).toEqual([number]);
 });
 
+test.runIf(server.database.engine === 'sqlite').each([
+  ['sales', 'paid_at', { payment_method: 'other' }, 'sales_method'],
+  ['movements', 'moved_at', { kind: 'income' }, 'movements_kind'],
+  ['documents', 'issued_at', { bucket: 'invoice' }, 'documents_bucket'],
+] as const)('a rare kind of %s is read through its own index', async (table, at, equal, index) => {
+  const listed = listedIn((await shop()).listing({ table, equal }), ALWAYS);
+  const { rows } = await sql`explain query plan
+    select * from ${sql.table(table)} where ${listed} order by ${sql.ref(at)} desc, seq desc limit 31`.execute(
+    server.database.query,
+  );
+  expect(rows).toMatchObject([{ detail: expect.stringContaining(`USING INDEX ${index} `) }]);
+});
+
 test('a search stops once its caller has gone', async () => {
   const { sell, listing } = await shop();
   await sell(RECENT);
@@ -156,8 +169,8 @@ test('a search stops once its caller has gone', async () => {
 test.runIf(server.database.engine === 'postgres')(
   'a role that may not create pg_trgm can search',
   async () => {
-    const hasIndex = async ({ query }: Database) =>
-      (await sql`select 1 from pg_indexes where indexname = 'sales_search'`.execute(query)).rows.length > 0;
+    const hasTrigrams = async ({ query }: Database) =>
+      (await sql`select 1 from pg_indexes where indexdef like '%trgm%'`.execute(query)).rows.length > 0;
     const storage = await createTestStorage();
     const role = `plain_${randomUUID().replaceAll('-', '')}`;
     const url = new URL(storage.env.DATABASE_URL);
@@ -177,6 +190,6 @@ test.runIf(server.database.engine === 'postgres')(
     const { sell, find } = await shop(database);
     await sell([...RECENT, sale('old one', START)]);
     expect(await find('old')).toEqual(['old one']);
-    expect([await hasIndex(database), await hasIndex(server.database)]).toEqual([false, true]);
+    expect([await hasTrigrams(database), await hasTrigrams(server.database)]).toEqual([false, true]);
   },
 );

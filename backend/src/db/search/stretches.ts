@@ -3,15 +3,10 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { Refusal } from '../../refusal';
 import { holdsText } from '../expressions';
 import { clientsNamed, isIndexed, newestCandidates } from './candidates';
-import { listedIn, timeOf, type Listing } from './listing';
+import { asFilter, listedIn, timeOf, type Listing } from './listing';
 import { SEARCHED_TABLES } from './searchedTables';
 
 export const ROWS_PER_SCAN = 2000;
-
-/** Hides a condition from the planner, so that it tests rows with it and picks no index for it. */
-function asFilter(condition: RawBuilder<unknown>): RawBuilder<SqlBool> {
-  return sql`(${condition}) is true`;
-}
 
 async function matchesAnyClient({ database, companyId, table }: Listing, search: string): Promise<boolean> {
   if (!SEARCHED_TABLES[table].hasClient) return false;
@@ -30,13 +25,14 @@ function matchesText(
   return sql`(${own} or exists (${client}))`;
 }
 
-/** Where a scan that goes back from `to` has read enough rows. */
-async function endOfScan(listing: Listing, to: number): Promise<number> {
+/** Where a scan that goes back from `to` has read enough. Only SQLite's hold up other requests. */
+async function endOfScan(listing: Listing, to: number, earlierScans: number): Promise<number> {
   const { database, table, range } = listing;
+  const length = database.engine === 'sqlite' ? ROWS_PER_SCAN : ROWS_PER_SCAN * 2 ** earlierScans;
   const { rows } = await sql<{ at: number }>`
     select ${timeOf(listing)} as at from ${sql.table(table)}
     where ${listedIn(listing, { from: range.from, to })}
-    order by at desc limit 1 offset ${sql.lit(ROWS_PER_SCAN - 1)}`.execute(database.query);
+    order by at desc limit 1 offset ${sql.lit(length - 1)}`.execute(database.query);
   return rows[0]?.at ?? range.from;
 }
 
@@ -58,7 +54,7 @@ export async function* stretchesOf(listing: Listing): AsyncGenerator<RawBuilder<
   for (let to = range.to, scans = 0; to > range.from; await setImmediate()) {
     if (signal?.aborted) throw new Refusal(499, { code: 'abandoned', message: 'The caller has gone' });
     if (scans < indexTurn) {
-      const from = await endOfScan(listing, to);
+      const from = await endOfScan(listing, to, scans);
       yield sql`${listedIn(listing, { from, to })} and ${asFilter(matches)}`;
       to = from;
       scans += 1;

@@ -24,7 +24,8 @@ const METHODS: Choice<PaymentMethod | undefined>[] = [
   { value: undefined, label: 'All', testID: HISTORY_IDS.method('all') },
   ...PAYMENT_METHODS.map((value) => ({
     value,
-    label: PAYMENT_METHOD_NAMES[value],
+    // The full name would push a chip to a second row on a small phone.
+    label: value === 'transfer' ? 'Transfer' : PAYMENT_METHOD_NAMES[value],
     testID: HISTORY_IDS.method(value),
   })),
 ];

@@ -1,6 +1,6 @@
 import { PAYMENT_METHOD_NAMES } from '@sales-dashboard/contract/paymentMethods';
 import type { SaleDetail } from '@sales-dashboard/contract/routes/history';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/hooks';
 import { Heading } from '@/components/AppText';
@@ -11,6 +11,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormats } from '@/format/useFormats';
+import { useRecordId } from '@/lib/useRecordId';
 import { HISTORY_IDS } from '@/testIds/history';
 import { SALE_MARKS } from './saleLook';
 
@@ -61,7 +62,7 @@ function SaleFacts({ sale }: { sale: SaleDetail }): ReactElement {
 }
 
 export function SaleScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const sale = useRead('GET /history/sales/:id', { params: { id } });
   return (
     <Screen name="sale" title="Sale" query={sale}>

@@ -2,8 +2,10 @@ import { DAY } from '@sales-dashboard/contract/calendar';
 import { EARLIEST_INSTANT } from '@sales-dashboard/contract/fields';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-// FTS5 keeps matches in rowid order, so a record's rowid there is its company, its day and its
-// `seq`: one company's newest matches can then be read without the rest. This layout is stored.
+// What lets each engine's trigram index give one company's newest matches without the rest.
+// These keys are stored, so changing one takes a migration.
+
+// SQLite: FTS5 keeps matches in rowid order, and a rowid is a company, a day and a `seq`.
 const SEQ_BITS = 32;
 const DAY_BITS = 17;
 // Companies beyond this many share key ranges, which costs only speed.
@@ -29,3 +31,14 @@ export const SEQ_IN_KEY = sql.raw(`rowid & ${LAST_SEQ}`);
 export const DAY_END_IN_KEY = sql.raw(
   `(((rowid >> ${SEQ_BITS}) & ${2 ** DAY_BITS - 1}) + 1) * ${DAY} + (${EARLIEST_INSTANT}) - 1`,
 );
+
+// PostgreSQL: beside its trigrams, a row is indexed under its company and a span of 12 days.
+const SPAN_BITS = sql.lit(30);
+
+export function spanStart(at: Expression<unknown>): RawBuilder<number> {
+  return sql`((${at} >> ${SPAN_BITS}) << ${SPAN_BITS})`;
+}
+
+export function spanKey(companyId: Expression<unknown>, at: Expression<unknown>): RawBuilder<string[]> {
+  return sql`(array[(${at} >> ${SPAN_BITS})::text || ' ' || ${companyId}])`;
+}
