@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { MINUTE } from '@sales-dashboard/contract/calendar';
 import { API_BASE, COMPANY_HEADER } from '@sales-dashboard/contract/protocol';
 import fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { checkAccess } from './auth';
 import type { Database } from './db/database';
 import { FEATURES } from './features';
@@ -11,6 +11,7 @@ import { sendConnectionError, sendError } from './http/errors';
 import { MAX_BODY_BYTES, readJsonBodies } from './http/jsonBody';
 import { limitRates, warnOfUntrustedProxy } from './http/rateLimits';
 import { securityHeaders } from './http/security';
+import { compileValidator } from './http/validation';
 import { serveWebApp } from './http/webApp';
 import { notFound } from './refusal';
 import type { Settings } from './settings';
@@ -45,7 +46,7 @@ export async function buildServer(database: Database, settings: Settings): Promi
     clientErrorHandler: sendConnectionError,
   });
   app.decorate('database', database).decorate('settings', settings).decorateRequest('caller', null);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   // Replies are typed by the contract when they are compiled, so they are not parsed again here.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);

@@ -43,7 +43,7 @@ export function connectSqlite(file: string): Database {
   return {
     engine: 'sqlite',
     query,
-    jsonRows: (items) => sql`json_each(${JSON.stringify(items)})`,
+    jsonRows: (items) => sql`jsonb_each(${JSON.stringify(items)})`,
     snapshot: (read) => query.transaction().setAccessMode('read only').execute(read),
 
     // A listener's queries wait for the one connection, so they run after the commit.

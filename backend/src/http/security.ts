@@ -22,9 +22,6 @@ export function securityHeaders({ sentryDsn }: Settings): AddHeaders {
         fontSrc: [SELF],
         manifestSrc: [SELF],
         connectSrc: sentryDsn ? [SELF, new URL(sentryDsn).origin] : [SELF],
-        // A downloaded PDF is shown from a blob, which inherits this policy.
-        frameSrc: ['blob:'],
-        objectSrc: ['blob:'],
         frameAncestors: [SELF],
         formAction: [SELF],
         baseUri: [NONE],
