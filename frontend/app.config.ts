@@ -2,10 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const { APP_ID, EXPO_PUBLIC_API_URL, SENTRY_AUTH_TOKEN, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } =
-  process.env;
-
-const appId = APP_ID || 'app.salesdashboard';
+const appId = process.env.APP_ID || 'app.salesdashboard';
 const BRAND = '#1C4030';
 
 /** Libraries declare these for features that the app does not use. */
@@ -19,15 +16,15 @@ const UNUSED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+const sentry = {
+  organization: process.env.SENTRY_ORG,
+  project: process.env.SENTRY_PROJECT,
+  url: process.env.SENTRY_URL || undefined,
+};
 /** The plugin uploads source maps, and fails the build where it cannot. */
 const sentryPlugin: ExpoConfig['plugins'] =
-  SENTRY_AUTH_TOKEN && SENTRY_ORG && SENTRY_PROJECT
-    ? [
-        [
-          '@sentry/react-native/expo',
-          { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: SENTRY_URL || undefined },
-        ],
-      ]
+  process.env.SENTRY_AUTH_TOKEN && sentry.organization && sentry.project
+    ? [['@sentry/react-native/expo', sentry]]
     : [];
 
 /** Notifications are shown by the app itself, so it needs no entitlement to Apple's push service. */
@@ -81,7 +78,7 @@ const config: ExpoConfig = {
     // Android cannot limit plain HTTP to the local network, so the app checks its address itself.
     [
       'expo-build-properties',
-      { android: { usesCleartextTraffic: /^http:/i.test(EXPO_PUBLIC_API_URL ?? '') } },
+      { android: { usesCleartextTraffic: /^http:/i.test(process.env.EXPO_PUBLIC_API_URL ?? '') } },
     ],
     ...sentryPlugin,
   ],

@@ -1,5 +1,14 @@
 import { execFile } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -9,7 +18,9 @@ import { fromRoot, readJson } from './lib/root.js';
 const scratch = mkdtempSync(join(tmpdir(), 'sales-prebuild-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
-const UNSET = { APP_ID: '', SENTRY_AUTH_TOKEN: '', SENTRY_ORG: '', SENTRY_PROJECT: '', SENTRY_URL: '' };
+const inherited = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^(APP_ID|SENTRY_|EXPO_)/.test(name)),
+);
 
 /** Generates the native projects from a copy of the app's configuration, for one describe block. */
 function prebuilt(name: string, settings: Record<string, string>) {
@@ -19,10 +30,16 @@ function prebuilt(name: string, settings: Record<string, string>) {
     for (const file of ['app.config.ts', 'package.json', 'assets'])
       cpSync(fromRoot(`frontend/${file}`), join(app, file), { recursive: true });
     symlinkSync(fromRoot('node_modules'), join(app, 'node_modules'), 'junction');
+    writeFileSync(
+      join(app, '.env.local'),
+      Object.entries(settings)
+        .map((setting) => setting.join('='))
+        .join('\n'),
+    );
     const expo = fromRoot('node_modules/expo/bin/cli');
     await promisify(execFile)(process.execPath, [expo, 'prebuild', '--no-install'], {
       cwd: app,
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...UNSET, ...settings },
+      env: { ...inherited, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
   });
   const read = (file: string) => readFileSync(join(app, file), 'utf8');
