@@ -97,7 +97,7 @@ test('a statement shows the running balance and what is pending, and its files a
     'Overdue $60.00\nBalance $310.00',
   );
   const { rows } = await readXlsx(await downloaded(page, 'statement-excel'));
-  expect(rows.map((cells) => cells[5])).toEqual([100, 350, 310]);
+  expect(rows.map((cells) => cells[6])).toEqual([100, 350, 310]);
 });
 
 test('a client is added, found, edited and deleted', async ({ page, shop }) => {

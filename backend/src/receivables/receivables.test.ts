@@ -159,13 +159,13 @@ describe('a statement', () => {
     const { file } = await withHistory();
     const { header, rows, summary } = await readXlsx(await file('xlsx', 'Pacific/Auckland'));
     const day = (date) => new Date(`2025-${date}`);
-    expect(header).toEqual(['Date', 'Entry', 'Document', 'Charged', 'Paid', 'Balance', 'Due', 'Pending']);
+    expect(header).toEqual(['Date', 'Entry', 'Document', 'Due', 'Charged', 'Paid', 'Balance', 'Pending']);
     expect(rows).toEqual([
-      [day('03-02'), 'Charge', '=F-1', 100, null, 100, day('03-15'), 60],
-      [day('03-03'), 'Charge', null, 5, null, 105, day('03-02'), null],
-      [day('03-04'), 'Payment', null, null, 5, 100, null, null],
-      [day('03-11'), 'Charge', null, 250.5, null, 350.5, day('04-30'), 250.5],
-      [day('03-11'), 'Payment', '=F-1', null, 40, 310.5, null, null],
+      [day('03-02'), 'Charge', '=F-1', day('03-15'), 100, null, 100, 60],
+      [day('03-03'), 'Charge', null, day('03-02'), 5, null, 105, null],
+      [day('03-04'), 'Payment', null, null, null, 5, 100, null],
+      [day('03-11'), 'Charge', null, day('04-30'), 250.5, null, 350.5, 250.5],
+      [day('03-11'), 'Payment', '=F-1', null, null, 40, 310.5, null],
     ]);
     expect(summary).toMatchObject({
       Client: 'Ana Núñez',
@@ -179,7 +179,7 @@ describe('a statement', () => {
   test('as a PDF has the same figures', async () => {
     const [page] = await readPdf(await (await withHistory()).file('pdf'));
     expect(page).toContain('Client Ana Núñez\nTax ID B-1');
-    expect(page).toContain('2025-03-01 Charge =F-1 $100.00 $100.00 2025-03-15 $60.00');
+    expect(page).toContain('2025-03-01 Charge =F-1 2025-03-15 $100.00 $100.00 $60.00');
     expect(page).toContain('Charged $355.50\nPaid $45.00\nOverdue $60.00\nBalance $310.50');
   });
 
@@ -195,7 +195,7 @@ describe('a statement', () => {
       statementTable(books, { today, format: 'xlsx', timeZone: 'UTC' }, 2),
     );
     const { rows, summary } = await readXlsx(await tableBytes(table, 'xlsx'));
-    expect(rows.map((row) => [row[1], row[5]])).toEqual([
+    expect(rows.map((row) => [row[1], row[6]])).toEqual([
       ['Brought forward', 100],
       ['Charge', 120],
       ['Charge', 123],

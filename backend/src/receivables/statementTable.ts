@@ -12,18 +12,18 @@ const COLUMNS: readonly Column[] = [
   { title: 'Date', kind: 'date' },
   { title: 'Entry' },
   { title: 'Document' },
+  { title: 'Due', kind: 'date' },
   { title: 'Charged', kind: 'amount' },
   { title: 'Paid', kind: 'amount' },
   { title: 'Balance', kind: 'amount' },
-  { title: 'Due', kind: 'date' },
   { title: 'Pending', kind: 'amount' },
 ];
 
 function rowOf({ at, is_payment, amount, balance, charge }: Line): Row {
   const document = charge?.documentNumber ?? charge?.documentId ?? null;
-  if (is_payment) return [at, 'Payment', document, null, Math.abs(amount), balance];
+  if (is_payment) return [at, 'Payment', document, null, null, Math.abs(amount), balance];
   const pending = charge && charge.paid < amount ? amount - charge.paid : null;
-  return [at, 'Charge', document, amount, null, balance, charge?.due_date ?? null, pending];
+  return [at, 'Charge', document, charge?.due_date ?? null, amount, null, balance, pending];
 }
 
 export async function statementTable(
@@ -37,7 +37,7 @@ export async function statementTable(
 
   const firstListed = nextCursor === null ? undefined : items.at(-1);
   const broughtForward: Row[] = firstListed
-    ? [[null, 'Brought forward', null, null, null, firstListed.balance - BigInt(firstListed.amount)]]
+    ? [[null, 'Brought forward', null, null, null, null, firstListed.balance - BigInt(firstListed.amount)]]
     : [];
   const limit = maxLines.toLocaleString('en');
 
