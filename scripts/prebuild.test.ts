@@ -18,8 +18,9 @@ import { fromRoot, readJson } from './lib/root.js';
 const scratch = mkdtempSync(join(tmpdir(), 'sales-prebuild-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
+// With NODE_ENV=test, Expo would not read .env.local.
 const inherited = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^(APP_ID|SENTRY_|EXPO_)/.test(name)),
+  Object.entries(process.env).filter(([name]) => !/^(NODE_ENV|APP_ID|SENTRY_|EXPO_)/.test(name)),
 );
 
 /** Generates the native projects from a copy of the app's configuration, for one describe block. */

@@ -44,5 +44,5 @@ await main(async ([only, ...args]) => {
   const total = addCounts([...results.values()]);
   const lines = [...results].map(([title, counts]) => `${title} (${describeCounts(counts)})`);
   console.log(['', ...lines, ...skipped, '', describeCounts(total)].join('\n'));
-  return total.failed > 0 ? 1 : 0;
+  return total.failed === 0 && total.passed > 0 ? 0 : 1;
 });
