@@ -7,7 +7,13 @@ import { expect, test } from './support/fixtures';
 import { doubleTextSize, expectUsable } from './support/quality';
 
 const NOW = new Date('2025-03-23T12:00:00Z');
-const ANA = { id: 'ana/1', name: 'Ana Núñez', taxId: 'B-1', email: 'ana@example.com', phone: '+1 555 0100' };
+const ANA = {
+  id: 'ana/1%20',
+  name: 'Ana Núñez',
+  taxId: 'B-1',
+  email: 'ana@example.com',
+  phone: '+1 555 0100',
+};
 
 test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
 
@@ -135,6 +141,18 @@ test('a client is added, found, edited and deleted', async ({ page, shop }) => {
   await page.getByTestId('client-delete-confirm').click();
   await expect(page.getByText('No client matches')).toBeVisible();
   await expect(page.getByTestId('toast')).toContainText('Client deleted');
+});
+
+test('a client from the back office is edited, whatever their id holds', async ({ page, shop }) => {
+  await send(shop, { clients: [ANA] });
+  await signIn(page, shop, '/clients');
+  await row(page).click();
+  await page.getByTestId('client-edit').click();
+  await page.getByTestId('client-tax-id').fill('B-2');
+  await page.getByTestId('client-save').click();
+  await expect(page.getByText('Tax ID B-2')).toBeVisible();
+  const { changes } = await shop.till.call('GET /back-office/clients/changes', { query: {} });
+  expect(changes).toEqual([{ id: ANA.id, record: { ...ANA, taxId: 'B-2' } }]);
 });
 
 test('a client with receivables is not deleted, and the reason is shown', async ({ page, shop }) => {

@@ -1,5 +1,5 @@
 import type { Movement } from '@sales-dashboard/contract/routes/accounts';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePages } from '@/api/usePages';
 import { Fact, KeyFigure } from '@/components/Facts';
@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useFormats } from '@/format/useFormats';
+import { useRecordId } from '@/lib/useRecordId';
 import { BOOKS_IDS } from '@/testIds/books';
 import { balanceTone, MOVEMENT_KINDS } from './looks';
 
@@ -31,7 +32,7 @@ function MovementRow({
 }
 
 export function AccountScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const { money } = useFormats();
   const pages = usePages('GET /accounts/:id/movements', { params: { id }, query: {} });
   const account = pages.data?.pages[0]?.account;

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/hooks';
 import { Card } from '@/components/Card';
@@ -7,11 +6,12 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormats } from '@/format/useFormats';
+import { useRecordId } from '@/lib/useRecordId';
 import { BOOKS_IDS } from '@/testIds/books';
 import { MOVEMENT_KINDS } from './looks';
 
 export function MovementScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const { money, dateTime } = useFormats();
   const query = useRead('GET /movements/:id', { params: { id } });
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
 import { clientDetails, type Client } from '@sales-dashboard/contract/routes/clients';
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
@@ -95,6 +95,7 @@ function EditClient({ id }: { id: string }): ReactElement {
 }
 
 export function ClientFormScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  // Read as `useRecordId` reads it, but a new client has none.
+  const { id } = (useRoute().params ?? {}) as { id?: string };
   return id === undefined ? <ClientForm /> : <EditClient id={id} />;
 }

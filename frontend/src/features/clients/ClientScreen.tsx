@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useOnline } from '@/api/connection';
 import { useRead } from '@/api/hooks';
@@ -10,11 +10,12 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { IconButton } from '@/components/Tappable';
 import { showToast } from '@/components/toast';
 import { useDeviceDay } from '@/device/deviceDay';
+import { useRecordId } from '@/lib/useRecordId';
 import { BOOKS_IDS } from '@/testIds/books';
 import { Statement } from './Statement';
 
 export function ClientScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const { today } = useDeviceDay();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
