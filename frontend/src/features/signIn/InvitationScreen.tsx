@@ -14,6 +14,7 @@ import { errorsInto } from '@/components/form/serverErrors';
 import { Screen } from '@/components/Screen';
 import { signIn } from '@/session/signIn';
 import { INVITATION_IDS } from '@/testIds/people';
+import { EMAIL_INPUT } from './emailInput';
 
 export function InvitationScreen(): ReactElement {
   const form = useForm({
@@ -46,14 +47,8 @@ export function InvitationScreen(): ReactElement {
         <Card>
           <TextField
             control={control}
-            name="email"
-            label="Email"
+            {...EMAIL_INPUT}
             testID={INVITATION_IDS.email}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
             onSubmitEditing={() => setFocus('code')}
           />
           <TextField

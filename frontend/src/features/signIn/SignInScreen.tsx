@@ -18,6 +18,7 @@ import { signIn } from '@/session/signIn';
 import { CORE_IDS } from '@/testIds/core';
 import { INVITATION_IDS } from '@/testIds/people';
 import { SPACE } from '@/theme/tokens';
+import { EMAIL_INPUT } from './emailInput';
 
 export function SignInScreen(): ReactElement {
   const notice = useAppState((state) => state.notice);
@@ -43,14 +44,8 @@ export function SignInScreen(): ReactElement {
         <Card>
           <TextField
             control={control}
-            name="email"
-            label="Email"
+            {...EMAIL_INPUT}
             testID={CORE_IDS.signInEmail}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
             onSubmitEditing={() => setFocus('password')}
           />
           <TextField

@@ -1,5 +1,5 @@
 import type { Member } from '@sales-dashboard/contract/routes/team';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '@/api/hooks';
@@ -11,6 +11,7 @@ import { Fact } from '@/components/Facts';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useRecordId } from '@/lib/useRecordId';
 import { useAppState } from '@/session/hooks';
 import { TEAM_IDS } from '@/testIds/people';
 import { SPACE } from '@/theme/tokens';
@@ -53,7 +54,7 @@ function ActivationButton({ member: { id, displayName, active } }: { member: Mem
 }
 
 export function MemberScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const query = useRead('GET /team/:id', { params: { id } });
   return (
     <Screen name="member" title="Team user" query={query}>
