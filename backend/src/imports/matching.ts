@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
-import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { integerAt } from '../db/expressions';
+import { isAmong } from '../db/expressions';
 import type { CompanyRow } from '../ledger/companyWrite';
 import type { StoredSale } from '../sales';
 import type { FileSale } from './reading/fileSales';
@@ -56,7 +55,8 @@ export class Matcher {
   ) {}
 
   async match(sales: readonly FileSale[]): Promise<Match[]> {
-    const byId = new Map((await this.withIds(sales)).map((stored) => [stored.id, stored]));
+    const withIds = await this.storedWith({ id: sales.map(({ id }) => id) });
+    const byId = new Map(withIds.map((stored) => [stored.id, stored]));
     const known = sales.map(({ id, idSource }) => {
       const stored = byId.get(id);
       return stored && (this.claim(stored) || idSource !== 'made') ? stored : undefined;
@@ -109,25 +109,23 @@ export class Matcher {
     };
   }
 
-  private async withIds(sales: readonly FileSale[]): Promise<StoredSale[]> {
-    const ids = this.database.jsonRows(sales.map(({ id }) => [id]));
-    const { rows } = await sql<StoredSale>`
-      select sales.* from ${ids} as item cross join sales
-      where company_id = ${this.company.id} and sales.id = item.value->>0`.execute(this.database.query);
-    return rows;
+  private storedWith(conditions: Record<string, (string | number | bigint)[]>): Promise<StoredSale[]> {
+    const { database, company } = this;
+    return Object.entries(conditions)
+      .reduce(
+        (query, [column, values]) => query.where(isAmong(database, column, [...new Set(values)].map(String))),
+        database.query.selectFrom('sales').selectAll().where('company_id', '=', company.id),
+      )
+      .execute();
   }
 
   /** The stored sales that have the time and total of one of these, keyed by both. */
   private async alike(sales: readonly FileSale[]): Promise<Map<string, StoredSale[]>> {
-    const { database, company } = this;
     const found = new Map<string, StoredSale[]>();
-    if (sales.length === 0) return found;
-    const listOf = (values: number[]): unknown =>
-      sql`(select ${integerAt(0)} from ${database.jsonRows([...new Set(values)].map((value) => [value]))} as item)`;
-    const { rows } = await sql<StoredSale>`
-      select * from sales where company_id = ${company.id}
-      and paid_at in ${listOf(sales.map(({ paidAt }) => paidAt))}
-      and total in ${listOf(sales.map(({ total }) => Number(total)))}`.execute(database.query);
+    const rows = await this.storedWith({
+      paid_at: sales.map(({ paidAt }) => paidAt),
+      total: sales.map(({ total }) => total),
+    });
     for (const stored of rows) {
       const key = `${stored.paid_at} ${stored.total}`;
       const group = found.get(key);

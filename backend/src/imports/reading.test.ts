@@ -113,11 +113,24 @@ describe('a convention holds for a whole column', () => {
     ['date,total,amount\n2025-03-01,1,2\n', { map: { total: 'amount' } }, '2025-03-01T00:00 200 other'],
     ['date,price,qty\n2025-03-01,4,2\n', { map: { total: 'price' } }, '2025-03-01T00:00 400 other'],
     ['date,total,status\n2025-03-01,1,Odd\n', { status: { Odd: 'voided' } }, '2025-03-01T00:00 100 voided'],
+    [
+      `Sales\n\nDate;Tax;Tip;Fee;Total;Till\n${'2025-03-01;0,10;0,20;0,30;1,50;A\n'.repeat(9)}`,
+      { delimiter: 'semicolon' },
+      '2025-03-01T00:00 150 other',
+    ],
     [ITEMS, { rows: 'items' }, '2025-03-01T00:00 400 other 7'],
     [ITEMS, { rows: 'orders' }, '2025-03-01T00:00 200 other 7'],
   ])('%j raises a question, which %j answers', async (file, choice, first) => {
     expect((await check(file)).question.answers).toContainEqual({ label: expect.any(String), choice });
     expect((await imported(file, choice)).sales[0]).toBe(first);
+  });
+
+  test('an encoding that is named is used', async () => {
+    const file = iconv.encode('date,total,store\n2025-03-01,1,Київ\n', 'windows-1251');
+    expect((await imported(file, { encoding: 'windows-1251' })).sales).toEqual([
+      '2025-03-01T00:00 100 other Київ',
+    ]);
+    expect((await check(file, { encoding: 'utf-8' })).first[0].cause).toContain('cannot be read');
   });
 
   test('two sheets of sales raise a question', async () => {
@@ -204,6 +217,7 @@ describe('what cannot be read is named', () => {
 
   test.each([
     ['date,total\n', {}, 'holds no sales'],
+    ['2025-03-01,1,cash\n2025-03-02,2,card\n', {}, 'No row of column names'],
     ['date,total\n2025-03-01,"1\n2025-03-02,2\n', {}, 'Line 2 has a quote'],
     [`date,total\n${'9'.repeat(200_000)}`, {}, 'Line 2 is over 100000 characters'],
     ['date,Total (EUR)\n2025-03-01,1\n', {}, 'not in USD'],

@@ -62,7 +62,7 @@ function importRoutes(api: Api): void {
     try {
       folder = await mkdtemp(join(tmpdir(), 'sales-import-'));
       const file = { path: join(folder, 'upload'), name: query.name };
-      await pipeline(limited(request.body), createWriteStream(file.path));
+      await pipeline(limited(request.body), createWriteStream(file.path), { signal: stopped.signal });
       return await work({ database, company, file, choices, signal: stopped.signal });
     } finally {
       filesOpen--;

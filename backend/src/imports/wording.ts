@@ -27,9 +27,8 @@ export function whyStopped(check: Exclude<FileCheck, { verdict: 'good' }>): stri
   }
   const { count, first } = check;
   return [
-    `Nothing was imported, as the file has ${count} bad row${count === 1 ? '' : 's'}:`,
+    `Nothing was imported. Correct ${count} bad row${count === 1 ? '' : 's'}, or name other columns with --map:`,
     ...first.map((row) => `  ${badRowText(row)}`),
     ...(count > first.length ? [`  and ${count - first.length} more`] : []),
-    'If the wrong column was read, name the right one with --map FIELD=COLUMN, or none with --map FIELD=',
   ].join('\n');
 }

@@ -3,6 +3,7 @@ import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
 import { badFile, Doubt, shown } from '../stops';
 import { isEmpty, textOf, type Row, type Table } from '../tables/table';
 import { splitOffCurrency } from '../values/currencies';
+import { readDate } from '../values/dates';
 import { wordOf } from '../values/words';
 import { USUAL_NAMES } from './usualNames';
 
@@ -39,20 +40,33 @@ function headerOf(table: Table, row: Row, choices: ImportChoices): Header {
   return { table, row, columns, known: known.length };
 }
 
-/** The row near the top that names the most fields. A title has one name at most, so width then decides. */
-async function headerIn(table: Table, choices: ImportChoices): Promise<Header | undefined> {
+async function topRows(table: Table): Promise<Row[]> {
   const top: Row[] = [];
   for await (const { rows } of table.read()) {
-    top.push(...rows.filter((row) => !isEmpty(row)).slice(0, MAX_ROWS_ABOVE));
-    if (top.length >= MAX_ROWS_ABOVE) break;
+    top.push(...rows.filter((row) => !isEmpty(row)).slice(0, MAX_ROWS_ABOVE - top.length));
+    if (top.length === MAX_ROWS_ABOVE) break;
   }
-  const fit = ({ known }: Header): number => (known > 1 ? known : 0);
-  const width = ({ row }: Header): number => row.cells.filter((cell) => textOf(cell) !== '').length;
-  const named = ({ row }: Header): number => Number(row.cells.every((cell) => !/^\W*\d/.test(textOf(cell))));
-  return top
-    .map((row) => headerOf(table, row, choices))
-    .filter((header) => width(header) > 1)
-    .sort((one, other) => fit(other) - fit(one) || named(other) - named(one) || width(other) - width(one))[0];
+  return top;
+}
+
+function widthOf({ cells }: Row): number {
+  return cells.filter((cell) => textOf(cell) !== '').length;
+}
+
+function holdsDate({ cells }: Row): boolean {
+  return cells.slice(0, MAX_COLUMNS).some((cell) => readDate(cell));
+}
+
+/** The row that names the most fields. Where none names two, the widest row of words. */
+function headerAmong(table: Table, top: readonly Row[], choices: ImportChoices): Header | undefined {
+  const headers = top
+    .filter((row) => widthOf(row) > 1 && !holdsDate(row))
+    .map((row) => headerOf(table, row, choices));
+  const [best] = headers.toSorted((one, other) => other.known - one.known);
+  if (best && best.known > 1) return best;
+  return headers
+    .filter(({ row }) => row.cells.every((cell) => !/^\W*\d|[;\t]/.test(textOf(cell))))
+    .sort((one, other) => widthOf(other.row) - widthOf(one.row))[0];
 }
 
 /** Finds the sheet that holds the sales, and its row of column names. */
@@ -61,8 +75,11 @@ export async function findHeader(tables: readonly Table[], choices: ImportChoice
   if (chosen.length === 0) throw badFile(`The file has no sheet named "${choices.sheet}".`);
 
   const headers: Header[] = [];
+  let isSplit = choices.delimiter !== undefined;
   for (const table of chosen) {
-    const header = await headerIn(table, choices);
+    const top = await topRows(table);
+    isSplit ||= table.sheet !== undefined || top.some((row) => widthOf(row) > 1 && holdsDate(row));
+    const header = headerAmong(table, top, choices);
     if (header) headers.push(header);
   }
   const likely = headers.filter(({ known }) => known > 1);
@@ -74,8 +91,8 @@ export async function findHeader(tables: readonly Table[], choices: ImportChoice
     );
   }
   if (candidates[0]) return candidates[0];
-  if (choices.delimiter || chosen[0]?.sheet !== undefined) {
-    throw badFile('No row of column names was found. The file needs a column of dates and one of totals.');
+  if (isSplit) {
+    throw badFile('No row of column names was found. Add one, such as "Date,Total", above the sales.');
   }
   throw new Doubt('No row of column names was found. What separates the columns?', [
     ['Commas', { delimiter: 'comma' }],

@@ -2,6 +2,7 @@ import { IMPORT_FIELDS, type ImportField } from '@sales-dashboard/contract/impor
 import type { PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
 import type { ImportChoices, ImportColumns } from '@sales-dashboard/contract/routes/imports';
 import { badFile, Doubt } from '../stops';
+import { textOf, type Row } from '../tables/table';
 import { wordOf } from '../values/words';
 import type { Column, Header } from './header';
 import { LAYOUTS, type Layout } from './layouts';
@@ -15,6 +16,11 @@ export interface Plan {
   layout: Layout | undefined;
   fields: Found & Record<'paidAt' | 'total', Column>;
   tenders: { column: Column; method: PaymentMethod }[];
+}
+
+/** Blank where the file has no such column. */
+export function textIn({ cells }: Row, column: Column | undefined): string {
+  return column ? textOf(cells[column.index]) : '';
 }
 
 function columnNamed(columns: readonly Column[], name: string): Column | undefined {

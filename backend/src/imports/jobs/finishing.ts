@@ -7,7 +7,7 @@ import { takeStep } from './steps';
 
 const UNFINISHED: ImportRow['status'][] = ['applying', 'undoing', 'dropping'];
 /** SQLite has no queue for its write lock. Other writers get it only by finding it free. */
-const GAP_MS = 3;
+const GAP_MS = 2;
 const STALLED_AFTER_MS = 10 * MINUTE;
 
 interface Finishing {

@@ -10,10 +10,13 @@ import type { ImportRow } from './pastImports';
 import { dropStaged, finishImports } from './finishing';
 import { BATCH_SIZE } from './steps';
 
+const BATCHES_SAVED_AT_ONCE = 5;
+
 /** Keeps the sales of a file in the database, out of every figure, until the whole file has been checked. */
 class Stage {
   private row: ImportRow | undefined;
   private waiting: IncomingSale[] = [];
+  private unsaved: string[] = [];
   private batches = 0;
   private count = 0;
 
@@ -21,12 +24,14 @@ class Stage {
 
   async keep(sales: readonly IncomingSale[]): Promise<void> {
     this.waiting.push(...sales);
-    while (this.waiting.length >= BATCH_SIZE) await this.store(this.waiting.splice(0, BATCH_SIZE));
+    while (this.waiting.length >= BATCH_SIZE) this.closeBatch();
+    if (this.unsaved.length >= BATCHES_SAVED_AT_ONCE) await this.save();
   }
 
   /** From here on the import is bound to be finished. Null if it has nothing to write. */
   async accept(): Promise<ImportRow | null> {
-    if (this.waiting.length > 0) await this.store(this.waiting.splice(0));
+    if (this.waiting.length > 0) this.closeBatch();
+    if (this.unsaved.length > 0) await this.save();
     const { row, job } = this;
     if (!row) return null;
     const accepted = await writeCompany(job.database, job.company.id, ({ trx }) =>
@@ -47,7 +52,14 @@ class Stage {
     if (this.row) await dropStaged(this.job.database, this.row);
   }
 
-  private async store(sales: readonly IncomingSale[]): Promise<void> {
+  private closeBatch(): void {
+    const sales = this.waiting.splice(0, BATCH_SIZE);
+    this.unsaved.push(JSON.stringify(sales));
+    this.count += sales.length;
+  }
+
+  private async save(): Promise<void> {
+    await setImmediate();
     const { database, company, file } = this.job;
     const now = Date.now();
     this.row ??= await database.query
@@ -63,13 +75,14 @@ class Stage {
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    const batch = { import_seq: this.row.seq, position: this.batches++, sales: JSON.stringify(sales) };
+    const { seq } = this.row;
+    const batches = this.unsaved
+      .splice(0)
+      .map((sales) => ({ import_seq: seq, position: this.batches++, sales }));
     await database.query.transaction().execute(async (trx) => {
-      await trx.updateTable('imports').set({ touched_at: now }).where('seq', '=', batch.import_seq).execute();
-      await trx.insertInto('import_batches').values(batch).execute();
+      await trx.updateTable('imports').set({ touched_at: now }).where('seq', '=', seq).execute();
+      await trx.insertInto('import_batches').values(batches).execute();
     });
-    this.count += sales.length;
-    await setImmediate();
   }
 }
 

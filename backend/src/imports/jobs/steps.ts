@@ -1,13 +1,14 @@
 import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import type { Updateable } from 'kysely';
+import { isAmong } from '../../db/expressions';
 import type { Tables } from '../../db/tables';
 import type { CompanyWrite } from '../../ledger/companyWrite';
 import { saleEntry, saveSales } from '../../sales';
 import type { ImportRow } from './pastImports';
 
 /** The sales in one transaction: few enough that a request waiting behind it does not notice. */
-export const BATCH_SIZE = 500;
-const BATCHES_DROPPED_AT_ONCE = 50;
+export const BATCH_SIZE = 1000;
+const BATCHES_DROPPED_AT_ONCE = 25;
 
 type Progress = Pick<Updateable<Tables['imports']>, 'status' | 'added' | 'updated'>;
 
@@ -43,7 +44,7 @@ async function applyBatch(write: CompanyWrite, row: ImportRow): Promise<Progress
 }
 
 async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress> {
-  const { trx, company, postings } = write;
+  const { database, trx, company, postings } = write;
   if (await dropBatches(write, row, BATCHES_DROPPED_AT_ONCE)) return {};
 
   // Asked for by import alone, whose id is random, so that the planner takes that index.
@@ -60,7 +61,7 @@ async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress>
   await trx
     .deleteFrom('sale_lines')
     .where('company_id', '=', company.id)
-    .where('sale_id', 'in', ids)
+    .where(isAmong(database, 'sale_id', ids))
     .execute();
   return {};
 }

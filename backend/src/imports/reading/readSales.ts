@@ -1,5 +1,5 @@
 import type { Minor } from '@sales-dashboard/contract/money';
-import type { Plan } from '../columns/plan';
+import { textIn, type Plan } from '../columns/plan';
 import { badFile } from '../stops';
 import { textOf, type Row } from '../tables/table';
 import { bodyOf } from './body';
@@ -60,14 +60,17 @@ export async function* readSales(
   let runningTotal: Minor = 0n;
 
   function isFurtherItem(row: Row): boolean {
-    const named = reader.text(row, 'number') || reader.text(row, 'id');
+    const named = textIn(row, plan.fields.number) || textIn(row, plan.fields.id);
     return (
-      choices.rows === 'orders' && named !== '' && !reader.text(row, 'total') && !reader.text(row, 'status')
+      choices.rows === 'orders' &&
+      named !== '' &&
+      !textIn(row, plan.fields.total) &&
+      !textIn(row, plan.fields.status)
     );
   }
 
   function frameIn(row: Row): string | undefined {
-    if (/^\d{1,4}[-./]\d\d?[-./]\d/.test(reader.text(row, 'paidAt'))) return undefined;
+    if (/^\d{1,4}[-./]\d\d?[-./]\d/.test(textIn(row, plan.fields.paidAt))) return undefined;
     return furnitureIn(row, plan) ?? (reader.isBareSum(row, runningTotal) ? 'Totals row' : undefined);
   }
 

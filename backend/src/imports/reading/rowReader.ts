@@ -1,26 +1,23 @@
 import { instantAt, type Instant, type Zone } from '@sales-dashboard/contract/calendar';
-import type { ImportField } from '@sales-dashboard/contract/importChoices';
 import { abs, type Denomination, type Minor } from '@sales-dashboard/contract/money';
 import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
 import type { Column } from '../columns/header';
-import type { Plan } from '../columns/plan';
-import { Doubt, shown, Unreadable } from '../stops';
+import { textIn, type Plan } from '../columns/plan';
+import { Unreadable } from '../stops';
 import { textOf, type Row } from '../tables/table';
 import { readAmount } from '../values/amounts';
 import { currencyTest } from '../values/currencies';
 import { readTime } from '../values/dates';
-import { unguarded } from '../values/formulaGuard';
 import { methodOfParts, readMethod, type WrittenMethod } from '../values/methods';
-import { kindReader, readFlag, type RowKind } from '../values/statuses';
 import { remembering } from '../values/words';
 import { zoneCalled } from '../values/zones';
 import { amountReader } from './amountCells';
 import { dateInOrder } from './dateCells';
 import type { Findings } from './findings';
+import { RowKinds } from './rowKinds';
+import { storableText } from './textCells';
 
 const TEXT_FIELDS = ['id', 'number', 'clientId', 'userId', 'location'] as const;
-const MAX_TEXT_LENGTH = 200;
-const GARBLED = 'Holds a character that cannot be read. Save the file as "CSV UTF-8" or xlsx';
 
 /** What one row says. It may be a whole sale or one of its line items. */
 export interface RowSale extends Partial<Record<(typeof TEXT_FIELDS)[number], string>> {
@@ -50,9 +47,8 @@ export class RowReader {
   private readonly fields;
   private readonly amountOf;
   private readonly isOurCurrency;
-  private readonly kindOf;
+  private readonly kinds;
   private readonly methodOf = remembering(readMethod);
-  private readonly flagOf = remembering(readFlag);
   private readonly zoneOf = remembering(zoneCalled);
 
   constructor(
@@ -62,17 +58,12 @@ export class RowReader {
     this.fields = rules.plan.fields;
     this.amountOf = amountReader(rules.company, rules.choices.decimal);
     this.isOurCurrency = remembering(currencyTest(rules.company.currency));
-    this.kindOf = remembering(kindReader(rules.choices));
-  }
-
-  text({ cells }: Row, field: ImportField): string {
-    const column = this.fields[field];
-    return column ? textOf(cells[column.index]) : '';
+    this.kinds = new RowKinds(rules.plan, rules.choices, findings);
   }
 
   /** Whether a row has no label or date, only figures, among them the sum of the totals above it. */
   isBareSum(row: Row, sum: Minor): boolean {
-    if (this.text(row, 'paidAt') || !row.cells.every((cell) => !textOf(cell) || readAmount(cell)))
+    if (textIn(row, this.fields.paidAt) || !row.cells.every((cell) => !textOf(cell) || readAmount(cell)))
       return false;
     const amount = this.amountOf(row.cells[this.fields.total.index] ?? '', row.line);
     return !(amount instanceof Unreadable) && amount.minor === sum;
@@ -80,10 +71,10 @@ export class RowReader {
 
   read(row: Row): RowSale | undefined {
     const { fields, findings } = this;
-    const kind = this.kind(row);
+    const kind = this.kinds.kind(row);
     const paidAt = kind && this.paidAt(row);
     if (!kind || paidAt === undefined) return undefined;
-    if (fields.currency && !this.isOurCurrency(this.text(row, 'currency'))) {
+    if (fields.currency && !this.isOurCurrency(textIn(row, this.fields.currency))) {
       return findings.refuse(
         row,
         fields.currency,
@@ -92,11 +83,12 @@ export class RowReader {
     }
     const total = this.amount(row, fields.total);
     if (total === undefined) return undefined;
-    const refunded = fields.refunded && this.text(row, 'refunded') ? this.amount(row, fields.refunded) : 0n;
+    const refunded =
+      fields.refunded && textIn(row, this.fields.refunded) ? this.amount(row, fields.refunded) : 0n;
     const method = refunded === undefined ? null : this.method(row);
     if (refunded === undefined || method === null) return undefined;
 
-    const voided = this.isVoided(row);
+    const voided = this.kinds.isVoided(row);
     return this.addTexts({
       row,
       paidAt,
@@ -108,55 +100,14 @@ export class RowReader {
     });
   }
 
-  private isVoided(row: Row): boolean {
-    return (
-      this.flagOf(this.text(row, 'voided')) ||
-      this.kindOf(this.text(row, 'type')) === 'voided' ||
-      this.kindOf(this.text(row, 'status')) === 'voided' ||
-      /\d/.test(this.text(row, 'cancelledAt'))
-    );
-  }
-
-  private kind(row: Row): 'sale' | 'refund' | undefined {
-    const [type, status] = [this.text(row, 'type'), this.text(row, 'status')];
-    const [ofType, ofStatus] = [this.kindOf(type), this.kindOf(status)];
-    if (this.fields.voided && this.flagOf(this.text(row, 'voided')) === undefined) {
-      return this.findings.refuse(row, this.fields.voided, 'Use true or false');
-    }
-    if (ofType === 'skip' || ofStatus === 'skip') {
-      return this.findings.skip(
-        `Not a payment: "${shown(ofStatus === 'skip' ? status : type)}"`,
-        'Not a payment',
-      );
-    }
-    if (ofType === 'refund' || ofType === 'refunded' || ofStatus === 'refund') return 'refund';
-    if (ofStatus === 'sale' || this.isVoided(row)) return 'sale';
-
-    const total = readAmount(this.text(row, 'total'));
-    const explained = this.fields.refunded || (total?.point ?? total?.comma)?.startsWith('-');
-    if (ofStatus === 'refunded' && explained) return 'sale';
-    const answer = (kind: RowKind): ImportChoices => ({
-      status: { [status.slice(0, MAX_TEXT_LENGTH)]: kind },
-    });
-    throw new Doubt(
-      `Line ${row.line} has the status "${shown(status)}". What are the rows with that status?`,
-      [
-        ['Sales', answer('sale')],
-        ['Refunds, to take off the total', answer('refund')],
-        ['Voided sales', answer('voided')],
-        ['Rows to leave out', answer('skip')],
-      ],
-    );
-  }
-
   private paidAt(row: Row): Instant | undefined {
     const { fields, findings, rules } = this;
-    const column = (this.text(row, 'paidAt') === '' && fields.createdAt) || fields.paidAt;
+    const column = (textIn(row, this.fields.paidAt) === '' && fields.createdAt) || fields.paidAt;
     const date = dateInOrder(row.cells[column.index] ?? '', row.line, rules.choices.dateOrder);
     if (date instanceof Unreadable) return findings.refuse(row, column, date.cause);
 
     let { time, offset } = date;
-    if (fields.time && time === 0 && this.text(row, 'time')) {
+    if (fields.time && time === 0 && textIn(row, this.fields.time)) {
       const clock = readTime(row.cells[fields.time.index] ?? '');
       if (!clock) return findings.refuse(row, fields.time, 'Not a time of day');
       [time, offset] = [clock.time, clock.offset ?? offset];
@@ -164,7 +115,7 @@ export class RowReader {
     if (offset !== undefined) return date.day + time - offset;
 
     // A date alone stays on that date for the company, wherever the till was.
-    const zoneName = time === 0 && !this.text(row, 'time') ? '' : this.text(row, 'timeZone');
+    const zoneName = time === 0 && !textIn(row, this.fields.time) ? '' : textIn(row, this.fields.timeZone);
     const zone = zoneName ? this.zoneOf(zoneName) : rules.zone;
     if (zone) return instantAt(date.day + time, zone);
     return findings.refuse(row, fields.timeZone ?? column, 'Not a known time zone');
@@ -180,7 +131,7 @@ export class RowReader {
   /** Null for a bad row. */
   private method(row: Row): RowSale['method'] | null {
     const { tenders } = this.rules.plan;
-    if (this.fields.paymentMethod) return this.methodOf(this.text(row, 'paymentMethod'));
+    if (this.fields.paymentMethod) return this.methodOf(textIn(row, this.fields.paymentMethod));
     if (tenders.length === 0) return undefined;
 
     const used = tenders.filter(({ column }) => /[1-9]/.test(textOf(row.cells[column.index])));
@@ -192,15 +143,10 @@ export class RowReader {
   private addTexts(sale: RowSale): RowSale | undefined {
     for (const field of TEXT_FIELDS) {
       const column = this.fields[field];
-      const text = column && unguarded(String(sale.row.cells[column.index] ?? ''));
-      if (!column || !text) continue;
-      if (text.length > MAX_TEXT_LENGTH) {
-        return this.findings.refuse(sale.row, column, `Is over ${MAX_TEXT_LENGTH} characters long`);
-      }
-      if (/[\0\ufffd]|\p{Cs}/u.test(text)) {
-        return this.findings.refuse(sale.row, column, GARBLED);
-      }
-      sale[field] = text;
+      if (!column) continue;
+      const text = storableText(sale.row.cells[column.index] ?? '');
+      if (text instanceof Unreadable) return this.findings.refuse(sale.row, column, text.cause);
+      sale[field] = text || undefined;
     }
     return sale;
   }
