@@ -31,8 +31,7 @@ function exportApp(folder, flags) {
 /** The server sends these copies to browsers that accept them. */
 async function writeCompressedCopies(file) {
   const content = await readFile(file);
-  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, brotliOptions));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }));
 }
 
