@@ -48,11 +48,13 @@ test.describe('on a device in Tokyo', () => {
     }));
     await shop.till.call('POST /back-office/movements', { body: { movements } });
     // Chromium on a computer has no share sheet, so this stands in for a phone's.
+    const shared: { name: string; bytes: number[] }[] = [];
+    await page.exposeFunction('onShare', (file) => shared.push(file));
     await page.addInitScript(() => {
       navigator.canShare = () => true;
       navigator.share = async ({ files: [file] = [] } = {}) => {
         const bytes = [...new Uint8Array(await file.arrayBuffer())];
-        Object.assign(window, { shared: { name: file.name, bytes } });
+        await Reflect.get(window, 'onShare')({ name: file.name, bytes });
       };
     });
 
@@ -63,7 +65,8 @@ test.describe('on a device in Tokyo', () => {
     await page.getByTestId('report-format-xlsx').click();
     await page.getByTestId('report-generate').click();
 
-    const { name, bytes } = await (await page.waitForFunction('window.shared')).jsonValue();
+    await expect.poll(() => shared).toHaveLength(1);
+    const [{ name, bytes }] = shared;
     expect(name).toBe('Movements-2025-03-10-to-2025-03-12.xlsx');
     const { rows, summary } = await readXlsx(Uint8Array.from(bytes));
     expect(rows.map((row) => row[2])).toEqual(['10T00:00', '11T12:00', '12T23:59']);

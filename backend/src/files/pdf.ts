@@ -10,7 +10,7 @@ import { refuseIfTooLarge, stated, type Fact, type Progress, type Table } from '
 const GAP = 10;
 const ROWS_AT_A_TIME = 50;
 /** Measuring takes about this share of the time, and drawing the rest. */
-const MEASURING_SHARE = 0.5;
+const MEASURING_SHARE = 0.2;
 
 type Piece = readonly [text: string, face: Face, slot: Slot];
 

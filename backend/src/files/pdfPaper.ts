@@ -20,7 +20,13 @@ export type Face = keyof typeof FACES;
 
 export const A4 = { short: 595.28, long: 841.89 };
 export const MARGIN = 40;
-export const PADDING = { x: 4, y: 3 };
+const PADDING = { x: 4, y: 3 };
+const REMEMBERED_CHARACTERS = 50_000;
+
+/** A part of PDFKit that its types leave out. */
+interface LoadedFonts {
+  _fontFamilies: Record<string, { layoutCache: object }>;
+}
 
 /** A cell's place across the page, padding included. */
 export interface Slot {
@@ -33,6 +39,8 @@ export interface Slot {
 export class Paper {
   readonly document: PDFKit.PDFDocument;
   private face: Face | undefined;
+  private readonly characterWidths: Partial<Record<Face, Map<string, number>>> = {};
+  private shapedCharacters = 0;
 
   constructor(title: string) {
     this.document = new PDFDocument({ autoFirstPage: false, font: FONTS.plain, info: { Title: title } });
@@ -53,30 +61,44 @@ export class Paper {
     return this.document;
   }
 
-  /** The width of the slot that holds this text on one line. */
+  /** PDFKit remembers the shape of every word, which for a column of ids would take gigabytes. */
+  private shaping(text: string, face: Face): PDFKit.PDFDocument {
+    this.shapedCharacters += text.length;
+    if (this.shapedCharacters > REMEMBERED_CHARACTERS) {
+      const { _fontFamilies: fonts } = this.document as unknown as LoadedFonts;
+      for (const font of Object.values(fonts)) font.layoutCache = Object.create(null);
+      this.shapedCharacters = 0;
+    }
+    return this.withFace(face);
+  }
+
+  /** The width of the slot that holds this text on one line. It skips shaping, which is slow. */
   widthFor(text: string, face: Face): number {
-    return Math.ceil(this.withFace(face).widthOfString(text)) + 2 * PADDING.x;
+    const widths = (this.characterWidths[face] ??= new Map());
+    let total = 0;
+    for (const character of text) {
+      if (!widths.has(character)) widths.set(character, this.withFace(face).widthOfString(character));
+      total += widths.get(character) ?? 0;
+    }
+    return Math.ceil(total) + 2 * PADDING.x;
   }
 
   heightFor(text: string, face: Face, { width }: Slot): number {
-    const document = this.withFace(face);
     const height =
       this.widthFor(text, face) <= width
-        ? document.currentLineHeight(true)
-        : document.heightOfString(text, { width: width - 2 * PADDING.x });
+        ? this.withFace(face).currentLineHeight(true)
+        : this.shaping(text, face).heightOfString(text, { width: width - 2 * PADDING.x });
     return height + 2 * PADDING.y;
   }
 
   write(text: string, face: Face, { left, width, alignRight }: Slot, top: number): void {
     if (text === '') return;
-    const spare = width - this.widthFor(text, face);
-    const [x, y] = [left + PADDING.x, top + PADDING.y];
-    if (spare >= 0) {
-      const exact = alignRight ? width - 2 * PADDING.x - this.document.widthOfString(text) : 0;
-      this.document.text(text, x + exact, y, { lineBreak: false });
+    const document = this.shaping(text, face);
+    const [x, y, room] = [left + PADDING.x, top + PADDING.y, width - 2 * PADDING.x];
+    if (this.widthFor(text, face) <= width) {
+      document.text(text, alignRight ? x + room - document.widthOfString(text) : x, y, { lineBreak: false });
     } else {
-      const align = alignRight ? 'right' : 'left';
-      this.document.text(text, x, y, { width: width - 2 * PADDING.x, height: Infinity, align });
+      document.text(text, x, y, { width: room, height: Infinity, align: alignRight ? 'right' : 'left' });
     }
   }
 

@@ -22,7 +22,7 @@ function textCell(text: string): string {
 
 /**
  * ExcelJS writes the workbook, its styles and each sheet's heading. The rows below are written
- * here, because its own cell objects take five times as long and it never waits for its compressor.
+ * here, because it would build an object for each cell and never wait for its compressor.
  */
 export class SheetBody {
   private readonly streaming: StreamingSheet;

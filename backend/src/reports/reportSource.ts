@@ -29,12 +29,14 @@ export type ReportSource = (
 const EXTENSION = extname(import.meta.url);
 const PROGRAM = new URL(`./reportProcess${EXTENSION}`, import.meta.url);
 const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
+/** They make it collect its garbage sooner, which saves a third of its memory. */
+const HEAP_LIMITS = ['--max-old-space-size=1024', '--max-semi-space-size=8'];
 
 /** A process, not a thread: it can be killed in mid-query, and all its memory goes with it. */
 function inChildProcess(place: Errand['place']): ReportSource {
   return async function* (job, progress, signal) {
     const child = fork(PROGRAM, {
-      execArgv: LOADER,
+      execArgv: [...LOADER, ...HEAP_LIMITS],
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       signal,
       killSignal: 'SIGKILL',
