@@ -65,6 +65,24 @@ test.each([
   expect((await post('/api/sales', body)).statusCode).toBe(200);
 });
 
+test('a batch with many lines is saved whole, or refused at its first faulty record', async () => {
+  const sale = (id, line) => ({
+    id,
+    paidAt: '2025-03-01T10:00:00Z',
+    total: '1',
+    paymentMethod: 'cash',
+    lines: Array(500).fill(line),
+  });
+  const sales = Array.from({ length: 12 }, (_, n) =>
+    sale(`${n}`, { productId: 'p', qty: '1', unitPrice: '1' }),
+  );
+  const faulty = [...sales, { ...sales[0], total: 'x' }, ...Array(987).fill(sale('bad', {}))];
+
+  const refused = await shop.till.send('POST /sales', { body: { sales: faulty } });
+  expect(Object.keys(refused.json().fields)).toEqual(['sales.12.total']);
+  expect(await shop.till.call('POST /sales', { body: { sales } })).toMatchObject({ added: 12 });
+});
+
 test('a route that takes no body accepts an empty one marked as JSON', async () => {
   const { headers, send } = await server.addUser(shop.id, 'leaver@example.com');
   const reply = await server.app.inject({
