@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
-import { isAmong } from '../db/expressions';
+import { integerAt, isAmong } from '../db/expressions';
 import type { CompanyRow } from '../ledger/companyWrite';
 import type { StoredSale } from '../sales';
 import type { FileSale } from './reading/fileSales';
@@ -55,7 +56,8 @@ export class Matcher {
   ) {}
 
   async match(sales: readonly FileSale[]): Promise<Match[]> {
-    const withIds = await this.storedWith({ id: sales.map(({ id }) => id) });
+    const ids = sales.map(({ id }) => id);
+    const withIds = await this.storedWhere(isAmong(this.database, this.company.id, 'id', ids));
     const byId = new Map(withIds.map((stored) => [stored.id, stored]));
     const known = sales.map(({ id, idSource }) => {
       const stored = byId.get(id);
@@ -109,23 +111,21 @@ export class Matcher {
     };
   }
 
-  private storedWith(conditions: Record<string, (string | number | bigint)[]>): Promise<StoredSale[]> {
-    const { database, company } = this;
-    return Object.entries(conditions)
-      .reduce(
-        (query, [column, values]) => query.where(isAmong(database, column, [...new Set(values)].map(String))),
-        database.query.selectFrom('sales').selectAll().where('company_id', '=', company.id),
-      )
-      .execute();
+  private storedWhere(condition: Expression<SqlBool>): Promise<StoredSale[]> {
+    return this.database.query.selectFrom('sales').selectAll().where(condition).execute();
   }
 
   /** The stored sales that have the time and total of one of these, keyed by both. */
   private async alike(sales: readonly FileSale[]): Promise<Map<string, StoredSale[]>> {
+    const items = (values: number[]): RawBuilder<unknown> =>
+      sql`${integerAt(0)} from ${this.database.jsonRows(Array.from(new Set(values), (value) => [value]))} as item`;
+    const times = items(sales.map(({ paidAt }) => paidAt));
+    const totals = items(sales.map(({ total }) => Number(total)));
+    const rows = await this.storedWhere(
+      sql`(company_id, paid_at) in (select cast(${this.company.id} as text), ${times}) and total in (select ${totals})`,
+    );
+
     const found = new Map<string, StoredSale[]>();
-    const rows = await this.storedWith({
-      paid_at: sales.map(({ paidAt }) => paidAt),
-      total: sales.map(({ total }) => total),
-    });
     for (const stored of rows) {
       const key = `${stored.paid_at} ${stored.total}`;
       const group = found.get(key);

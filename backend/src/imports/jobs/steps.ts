@@ -60,8 +60,7 @@ async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress>
   const ids = removed.map(({ id }) => id);
   await trx
     .deleteFrom('sale_lines')
-    .where('company_id', '=', company.id)
-    .where(isAmong(database, 'sale_id', ids))
+    .where(isAmong(database, company.id, 'sale_id', ids))
     .execute();
   return {};
 }
