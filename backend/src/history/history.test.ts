@@ -82,6 +82,18 @@ describe('sales', () => {
     );
   });
 
+  test('a search of many steps runs to its end over a real connection', async () => {
+    const { admin, sell } = await shop();
+    for (const hour of ['08', '09', '10', '11', '12']) {
+      await sell(
+        ...Array.from({ length: 1000 }, (_, n) => sale(`${hour}-${n}`, '2', { paidAt: at(`${hour}:00`) })),
+      );
+    }
+    const address = `${await server.listen()}/api/history/total?kind=sales&search=-`;
+    const reply = await fetch(address, { headers: admin.headers });
+    expect(await reply.json()).toMatchObject({ count: 5000, total: '10000.00' });
+  });
+
   test('a client is found in any case and accents, after arriving late and after a change of name', async () => {
     const { sell, record, ids, page } = await shop();
     await sell(sale('a', '1', { clientId: 'c1' }), sale('b', '1'));

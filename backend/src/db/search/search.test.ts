@@ -13,7 +13,6 @@ import { createTestStorage } from '../../testing/testDatabase';
 import type { Database } from '../database';
 import { openDatabase } from '../open';
 import { connectPostgres } from '../postgres';
-import { MAX_CANDIDATES } from './candidates';
 import { listedIn, type Listing } from './listing';
 import { readListingPage } from './listingPage';
 import { ROWS_PER_SCAN, stretchesOf } from './stretches';
@@ -56,16 +55,16 @@ async function shop(database: Database = server.database) {
 }
 
 test('any search gives what a plain filter of all sales gives', { timeout: 60_000 }, async () => {
-  const clients = Array.from({ length: 40 }, (_, n) => ({
+  const clients = Array.from({ length: 310 }, (_, n) => ({
     id: `c${n}`,
-    name: `${n < 30 ? 'old' : 'new'} k${n}`,
+    name: `${n < 300 ? 'old' : 'new'} k${n}`,
   }));
   // Old clients and "a-" numbers stop early, and one day holds more matches than an index gives at once.
-  const count = 3 * ROWS_PER_SCAN + 2 * MAX_CANDIDATES;
+  const count = 4 * ROWS_PER_SCAN;
   const sales = Array.from({ length: count }, (_, n) => {
-    const early = n < 2.5 * MAX_CANDIDATES;
-    const paidAt = START + (n < 1.2 * MAX_CANDIDATES ? n : Math.floor(n / 3) * HOUR);
-    const client = clients[early ? n % 30 : 30 + (n % 11)];
+    const early = n < 2500;
+    const paidAt = START + (n < 1200 ? n : Math.floor(n / 3) * HOUR);
+    const client = clients[early ? n % 300 : 300 + (n % 11)];
     return {
       ...sale(`s${n}`, paidAt, { paymentMethod: n % 7 === 0 ? 'card' : 'cash', clientId: client?.id }),
       number: `${early ? 'a' : 'b'}-${String(n).padStart(5, '0')}`,
@@ -79,7 +78,7 @@ test('any search gives what a plain filter of all sales gives', { timeout: 60_00
 
   const time = fc.integer({ min: START - DAY, max: START + (count / 3) * HOUR });
   const ranges = fc.tuple(time, time).map((ends) => ({ from: Math.min(...ends), to: Math.max(...ends) }));
-  const searches = ['a-0', 'a-00', '-0', '12', '123', '777', 'b-07', 'old', 'old k7', 'k35', 'none'];
+  const searches = ['a-0', 'a-00', '-0', '12', '123', '777', 'b-07', 'old', 'old k7', 'k305', 'none'];
   const filters = fc.tuple(
     fc.constantFrom(...searches),
     fc.oneof(fc.constant(ALWAYS), ranges),

@@ -7,6 +7,9 @@ import { asFilter, listedIn, timeOf, type Listing } from './listing';
 import { SEARCHED_TABLES } from './searchedTables';
 
 export const ROWS_PER_SCAN = 2000;
+/** The first lookup is sized for a page. Later ones grow, for a sum. */
+const FIRST_CANDIDATES = 250;
+const MAX_CANDIDATES = 2000;
 
 async function matchesAnyClient({ database, companyId, table }: Listing, search: string): Promise<boolean> {
   if (!SEARCHED_TABLES[table].hasClient) return false;
@@ -59,7 +62,9 @@ export async function* stretchesOf(listing: Listing): AsyncGenerator<RawBuilder<
       to = from;
       scans += 1;
     } else {
-      const { seqs, from } = await newestCandidates(listing, search, { from: range.from, to }, withClients);
+      const limit = Math.min(FIRST_CANDIDATES * indexTurn, MAX_CANDIDATES);
+      const rest = { from: range.from, to };
+      const { seqs, from } = await newestCandidates(listing, { search, range: rest, withClients, limit });
       if (seqs.length > 0) {
         const wanted = asFilter(sql`${listedIn(listing, { from, to })} and ${matches}`);
         yield sql`${sql.ref(`${table}.seq`)} in (${sql.join(seqs)}) and ${wanted}`;
