@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 const buildSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(buildSettings.sort());
 
+// A module runs when it is first used, so launch runs only what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper imports the 1.3 MB Material icon font whatever icons the app gives it.
   if (name.endsWith('/MaterialCommunityIcons')) {

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
 import { useOnline } from '@/api/connection';
-import { CORNER, TOUCH_TARGET } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
-import type { IconName } from './Icon';
-import { IconButton } from './Tappable';
+import { CORNER, SPACE, type Tone } from '@/theme/tokens';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton, Tappable } from './Tappable';
 
-const MODES = { main: 'contained', other: 'outlined', quiet: 'text', danger: 'outlined' } as const;
+const TONES = { main: 'onAccent', other: 'accent', quiet: 'accent', danger: 'down' } satisfies Record<
+  string,
+  Tone
+>;
 
 interface ActionButtonProps {
   children: string;
   onPress(): void;
-  kind?: keyof typeof MODES;
+  kind?: keyof typeof TONES;
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
@@ -21,27 +23,25 @@ interface ActionButtonProps {
   testID?: string;
 }
 
-export function ActionButton({
-  kind = 'main',
-  busy,
-  disabled,
-  needsServer,
-  onPress,
-  ...rest
-}: ActionButtonProps): ReactElement {
+/** Not Paper's Button, which cuts off a label that large text makes longer than one line. */
+export function ActionButton(props: ActionButtonProps): ReactElement {
+  const { children, onPress, kind = 'main', busy, disabled, needsServer, testID } = props;
+  const styles = useStyles();
   const online = useOnline();
-  const palette = usePalette();
+  const icon = busy ? 'hourglass-outline' : props.icon;
   return (
-    <Button
-      {...rest}
-      onPress={() => onPress()}
-      mode={MODES[kind]}
-      icon={busy ? 'hourglass-outline' : rest.icon}
+    <Tappable
+      testID={testID}
+      aria-busy={busy}
       disabled={busy || disabled || (needsServer && !online)}
-      textColor={kind === 'danger' ? palette.down : undefined}
-      style={styles.button}
-      contentStyle={styles.content}
-    />
+      onPress={() => onPress()}
+      style={[styles.button, kind === 'main' ? styles.filled : kind !== 'quiet' && styles.outlined]}
+    >
+      {icon ? <Icon name={icon} size={18} tone={TONES[kind]} /> : null}
+      <AppText face="strong" tone={TONES[kind]} style={styles.label}>
+        {children}
+      </AppText>
+    </Tappable>
   );
 }
 
@@ -51,7 +51,18 @@ export function AddButton(props: { label: string; onPress(): void; testID?: stri
   return <IconButton {...props} icon="add" tone="onAccent" disabled={!useOnline()} style={filled} />;
 }
 
-const styles = StyleSheet.create({
-  button: { borderRadius: CORNER.row },
-  content: { minHeight: TOUCH_TARGET + 2 },
-});
+const useStyles = themedStyles((palette) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE[2],
+    maxWidth: '100%',
+    paddingHorizontal: SPACE[4],
+    paddingVertical: SPACE[3],
+    borderRadius: CORNER.row,
+  },
+  filled: { backgroundColor: palette.accent },
+  outlined: { borderWidth: 1, borderColor: palette.inputLine },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

@@ -1,10 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import type { Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { Glyph, type IconName } from './Glyph';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -12,11 +11,7 @@ interface IconProps {
   tone?: Tone;
 }
 
-/** Decoration: what it means is always said by a label nearby. Its box is there before the font is. */
+/** Decoration: what it means is always said by a label nearby. */
 export function Icon({ name, size = 22, tone = 'text' }: IconProps): ReactElement {
-  return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={usePalette()[tone]} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={usePalette()[tone]} />;
 }

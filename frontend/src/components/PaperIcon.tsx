@@ -1,19 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import type { IconName } from './Icon';
+import { Glyph, type GlyphProps, type IconName } from './Glyph';
 
 /** The icons that Paper asks for by their Material names. */
 const EQUIVALENTS: Record<string, IconName> = { check: 'checkmark', magnify: 'search-outline' };
 
 /** Metro gives Paper this in place of the Material icon font, so Paper's `icon` props take Ionicons names. */
-export default function PaperIcon({
-  name,
-  size,
-  color,
-}: {
-  name: IconName;
-  size: number;
-  color: string;
-}): ReactElement {
-  return <Ionicons aria-hidden name={EQUIVALENTS[name] ?? name} size={size} color={color} />;
+export default function PaperIcon({ name, size, color }: GlyphProps): ReactElement {
+  return <Glyph name={EQUIVALENTS[name] ?? name} size={size} color={color} />;
 }

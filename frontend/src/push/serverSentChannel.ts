@@ -71,8 +71,6 @@ export function serverSentChannel(companyId: string): PushChannel {
     for (;;) {
       const reached = await listenOnce(handler, stopped);
       if (stopped.aborted || lease.aborted) return;
-      // A refetch shows whether the server is gone, so that the figures are not left looking live.
-      if (reached) handler(LOOK_AGAIN);
 
       retryMs = reached ? FIRST_RETRY_MS : Math.min(2 * retryMs, LONGEST_RETRY_MS);
       const wake = new AbortController();
@@ -83,6 +81,8 @@ export function serverSentChannel(companyId: string): PushChannel {
       // Spread out, so that phones do not all return at once after a restart.
       await pause(retryMs * (0.5 + Math.random() / 2), wake.signal);
       stops.forEach((stop) => stop());
+      // A refetch shows whether the server is gone, so that the figures are not left looking live.
+      if (reached && !stopped.aborted) handler(LOOK_AGAIN);
     }
   }
 

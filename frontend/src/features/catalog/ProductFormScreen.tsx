@@ -71,6 +71,7 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
       finished={finished}
       onSave={() => void save()}
       saveTestID={CATALOG_IDS.save}
+      footer={deleteButton}
     >
       <TextField {...field('name')} label="Name" />
       <TextField {...field('sku')} label="SKU (optional)" autoCapitalize="characters" autoCorrect={false} />
@@ -83,7 +84,6 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
         hint="At this or below, stock is low"
         selectTextOnFocus
       />
-      {deleteButton}
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@sales-dashboard/contract/calendar';
-import { useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { refreshCompany } from '@/api/refresh';
 import { AppText } from '@/components/AppText';
@@ -10,6 +10,7 @@ import { useDeviceDay } from '@/device/deviceDay';
 import { shareText } from '@/device/shareText';
 import { useFormats } from '@/format/useFormats';
 import { useCompany } from '@/session/hooks';
+import { drawings } from './charts/lazyDrawings';
 import { Freshness } from './Freshness';
 import { Hero } from './Hero';
 import { IndicatorTiles } from './IndicatorTiles';
@@ -37,6 +38,8 @@ export function DashboardScreen(): ReactElement {
   const { overview, query, found, dates } = useShownPeriod(selection);
   // The headlines are painted first, and the cards below them a moment later.
   const belowTheHero = useDeferredValue(overview !== undefined, false);
+  // Fetched while the cards that will hold the charts are being laid out.
+  useEffect(() => void drawings.load(), []);
 
   const refresh = (): Promise<void> => refreshCompany(companyId);
   const openDay = useCallback(

@@ -71,7 +71,7 @@ export function Plot({ columns, chosen, onChoose, description, testID }: PlotPro
             </Text>
           ),
         )}
-        <View style={styles.bars}>
+        <View testID={`${testID}-bars`} style={styles.bars}>
           {width > 0 && typeof charts === 'object' ? (
             <charts.PairedBars pairs={pairs} width={width} height={HEIGHT} top={top} />
           ) : null}

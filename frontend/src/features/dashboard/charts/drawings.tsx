@@ -41,13 +41,17 @@ export const PairedBars = memo(function PairedBars({
   const slot = width / pairs.length;
   const barWidth = Math.min(slot * 0.36, 16);
   const gap = slot - 2 * barWidth;
-  const bars = pairs.flatMap((pair) =>
-    pair.map(({ value, color }, side) => ({
-      value: Math.max(value, 0),
-      frontColor: color,
-      spacing: side * gap,
-    })),
-  );
+  // Each bar is several views, so those with no height are left out and their room is kept as spacing.
+  const placed = pairs
+    .flatMap((pair, column) =>
+      pair.map((mark, side) => ({ ...mark, left: column * slot + gap / 2 + side * barWidth })),
+    )
+    .filter(({ value }) => value > 0);
+  const bars = placed.map(({ value, color, left }, index) => ({
+    value,
+    frontColor: color,
+    spacing: Math.max(0, (placed[index + 1]?.left ?? left) - left - barWidth),
+  }));
   return (
     <BarChart
       data={bars}
@@ -57,7 +61,7 @@ export const PairedBars = memo(function PairedBars({
       barWidth={barWidth}
       barBorderTopLeftRadius={2}
       barBorderTopRightRadius={2}
-      initialSpacing={gap / 2}
+      initialSpacing={placed[0]?.left}
       endSpacing={0}
       hideAxesAndRules
       hideYAxisText
