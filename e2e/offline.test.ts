@@ -102,6 +102,14 @@ test.describe('with cached figures', () => {
   });
 });
 
+test('a stored list is dated while a slow server has not confirmed it', async ({ page, shop, setFaults }) => {
+  await signIn(page, shop, '/accounts');
+  await expectCached(page, 'GET /accounts');
+  await setFaults({ delayMs: 60_000 });
+  await page.reload();
+  await expectTexts(page, { 'stale-banner': 'Waiting for the server – updated 23:50' });
+});
+
 test('a server that hangs is given up on after 20 s', async ({ page, shop, setFaults }) => {
   await setFaults({ route: 'POST /dashboard', delayMs: 100_000 });
   await page.clock.install();

@@ -12,6 +12,8 @@ export interface Loading<Data = unknown> {
   data: Data | undefined;
   error: Error | null;
   dataUpdatedAt: number;
+  /** False while the data is still what an earlier visit left. */
+  isFetchedAfterMount?: boolean;
   refetch(): Promise<unknown>;
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { Unreachable } from '@/api/errors';
 import { useDateFormats } from '@/format/useFormats';
+import { useLasting } from '@/lib/useLasting';
 import { CORE_IDS } from '@/testIds/core';
 import { CORNER, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -11,14 +12,19 @@ import { Icon } from './Icon';
 import type { Loading } from './Loaded';
 import { IconButton } from './Tappable';
 
+const SLOW_REPLY_MS = 1500;
+
 /** Dates what is on screen whenever it could not be brought up to date. */
 export function StaleBanner({ query }: { query?: Loading }): ReactElement | null {
   const styles = useStyles();
   const { moment } = useDateFormats();
   const offline = !useOnline() || query?.error instanceof Unreachable;
   const hasData = query?.data !== undefined;
-  if (!offline && !(hasData && query.error)) return null;
+  const waiting = useLasting(hasData && query.isFetchedAfterMount === false, SLOW_REPLY_MS);
+  const failed = hasData && query.error !== null;
+  if (!offline && !failed && !waiting) return null;
 
+  const cause = offline ? 'Offline' : failed ? 'Could not refresh' : 'Waiting for the server';
   const updated = hasData ? ` – updated ${moment(query.dataUpdatedAt)}` : '';
   return (
     <View role="status" style={styles.banner}>
@@ -29,7 +35,7 @@ export function StaleBanner({ query }: { query?: Loading }): ReactElement | null
         style={styles.text}
         testID={offline ? CORE_IDS.offlineBanner : CORE_IDS.staleBanner}
       >
-        {`${offline ? 'Offline' : 'Could not refresh'}${updated}`}
+        {`${cause}${updated}`}
       </AppText>
       {hasData ? (
         <IconButton icon="refresh" label="Try again" tone="caution" onPress={() => void query.refetch()} />

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useFormats } from '@/format/useFormats';
-import { useRecordId } from '@/lib/useRecordId';
+import { useRecordId } from '@/lib/screenParams';
 import { BOOKS_IDS } from '@/testIds/books';
 import { balanceTone, MOVEMENT_KINDS } from './looks';
 

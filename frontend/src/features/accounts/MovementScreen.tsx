@@ -6,7 +6,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormats } from '@/format/useFormats';
-import { useRecordId } from '@/lib/useRecordId';
+import { useRecordId } from '@/lib/screenParams';
 import { BOOKS_IDS } from '@/testIds/books';
 import { MOVEMENT_KINDS } from './looks';
 

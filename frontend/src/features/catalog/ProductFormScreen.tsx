@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
 import { productFields, type Product, type ProductFields } from '@sales-dashboard/contract/routes/products';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
@@ -12,6 +11,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
 import { showToast } from '@/components/toast';
+import { useScreenParams } from '@/lib/screenParams';
 import { CATALOG_IDS } from '@/testIds/documents';
 
 const SCREEN = 'product-form';
@@ -97,6 +97,6 @@ function EditProduct({ id }: { id: string }): ReactElement {
 }
 
 export function ProductFormScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useScreenParams();
   return id ? <EditProduct key={id} id={id} /> : <ProductForm />;
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
 import { clientDetails, type Client } from '@sales-dashboard/contract/routes/clients';
-import { useRoute } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
@@ -11,6 +10,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
 import { showToast } from '@/components/toast';
+import { useScreenParams } from '@/lib/screenParams';
 import { BOOKS_IDS } from '@/testIds/books';
 
 function ClientForm({ client }: { client?: Client }): ReactElement {
@@ -95,7 +95,6 @@ function EditClient({ id }: { id: string }): ReactElement {
 }
 
 export function ClientFormScreen(): ReactElement {
-  // Read as `useRecordId` reads it, but a new client has none.
-  const { id } = (useRoute().params ?? {}) as { id?: string };
+  const { id } = useScreenParams();
   return id === undefined ? <ClientForm /> : <EditClient id={id} />;
 }

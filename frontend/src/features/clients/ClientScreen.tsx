@@ -10,7 +10,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { IconButton } from '@/components/Tappable';
 import { showToast } from '@/components/toast';
 import { useDeviceDay } from '@/device/deviceDay';
-import { useRecordId } from '@/lib/useRecordId';
+import { useRecordId } from '@/lib/screenParams';
 import { BOOKS_IDS } from '@/testIds/books';
 import { Statement } from './Statement';
 

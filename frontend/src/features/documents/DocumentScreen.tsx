@@ -1,6 +1,6 @@
 import { DOCUMENT_NAMES, STATUS_NAMES } from '@sales-dashboard/contract/documents';
 import type { DocumentDetail } from '@sales-dashboard/contract/routes/documents';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api/hooks';
@@ -12,6 +12,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormats } from '@/format/useFormats';
+import { useRecordId } from '@/lib/screenParams';
 import { DOCUMENT_IDS } from '@/testIds/documents';
 import { DocumentActions } from './DocumentActions';
 import { Sums } from './Sums';
@@ -47,7 +48,7 @@ function DocumentBody({ document }: { document: DocumentDetail }): ReactElement 
 }
 
 export function DocumentScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const query = useRead('GET /documents/:id', { params: { id } });
   const { data } = query;
   return (

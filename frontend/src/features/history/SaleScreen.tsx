@@ -11,7 +11,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFormats } from '@/format/useFormats';
-import { useRecordId } from '@/lib/useRecordId';
+import { useRecordId } from '@/lib/screenParams';
 import { HISTORY_IDS } from '@/testIds/history';
 import { SALE_MARKS } from './saleLook';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newMember, type Member } from '@sales-dashboard/contract/routes/team';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
 import { useAppState } from '@/session/hooks';
+import { useScreenParams } from '@/lib/screenParams';
 import { TEAM_IDS } from '@/testIds/people';
 import { ROLE_NAMES } from './roles';
 
@@ -106,6 +107,6 @@ function EditMember({ id }: { id: string }): ReactElement {
 }
 
 export function MemberFormScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useScreenParams();
   return id ? <EditMember id={id} /> : <MemberForm />;
 }

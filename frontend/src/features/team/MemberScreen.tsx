@@ -11,7 +11,7 @@ import { Fact } from '@/components/Facts';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { useRecordId } from '@/lib/useRecordId';
+import { useRecordId } from '@/lib/screenParams';
 import { useAppState } from '@/session/hooks';
 import { TEAM_IDS } from '@/testIds/people';
 import { SPACE } from '@/theme/tokens';

@@ -8,7 +8,6 @@ import {
   type DraftFields,
   type DraftType,
 } from '@sales-dashboard/contract/routes/documents';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { request } from '@/api/client';
@@ -18,6 +17,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
 import { errorsInto } from '@/components/form/serverErrors';
 import { showToast } from '@/components/toast';
+import { useScreenParams } from '@/lib/screenParams';
 import { DOCUMENT_IDS } from '@/testIds/documents';
 import { ClientField } from './ClientField';
 import type { DraftValues } from './draftValues';
@@ -72,7 +72,7 @@ function DocumentForm({ title, type, taxRate, draft }: DocumentFormProps): React
 }
 
 export function DocumentFormScreen(): ReactElement {
-  const { id, type: typeParam } = useLocalSearchParams<{ id?: string; type?: string }>();
+  const { id, type: typeParam } = useScreenParams();
   const type = draftType.catch('quote').parse(typeParam);
   const title = id ? 'Edit draft' : `New ${DOCUMENT_NAMES[type].toLowerCase()}`;
   const query = useCompanyQuery([SCREEN, id], (context) =>
