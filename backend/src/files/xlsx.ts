@@ -52,12 +52,16 @@ function cellFormats({ company: { scale }, zone }: Table): Record<Kind, CellForm
 /** Columns are sized before any row is written, so to a sample of them. */
 function startDetails(sheet: ExcelJS.Worksheet, table: Table, sample: readonly Row[]): SheetBody {
   const formats = cellFormats(table);
-  const columns = table.columns.map(({ title, kind = 'text' }, index) => {
+  const widths = table.columns.map(({ title, kind = 'text' }, index) => {
     const lengths = kind === 'text' ? sample.map((row) => String(row[index] ?? '').length + 2) : [];
-    const width = Math.min(WIDEST_TEXT, Math.max(formats[kind].width, title.length + 5, ...lengths));
-    return { heading: title, width, style: kind === 'text' ? HEADER : HEADER_AT_RIGHT };
+    return Math.min(WIDEST_TEXT, Math.max(formats[kind].width, title.length + 5, ...lengths));
   });
-  return new SheetBody(sheet, columns);
+  const body = new SheetBody(sheet, widths);
+  body.addRow(
+    table.columns.map(({ title }) => title),
+    table.columns.map(({ kind = 'text' }) => body.styleId(kind === 'text' ? HEADER : HEADER_AT_RIGHT)),
+  );
+  return body;
 }
 
 async function addDetails(sheet: ExcelJS.Worksheet, table: Table, progress: Progress): Promise<void> {
@@ -83,7 +87,7 @@ async function addDetails(sheet: ExcelJS.Worksheet, table: Table, progress: Prog
       progress((written += rows.length));
     }
   }
-  if (!body) startDetails(sheet, table, []);
+  if (!body) await startDetails(sheet, table, []).flush();
   sheet.autoFilter = { from: 'A1', to: { row: written + 1, column: formats.length } };
   sheet.commit();
 }
@@ -91,10 +95,8 @@ async function addDetails(sheet: ExcelJS.Worksheet, table: Table, progress: Prog
 async function addSummary(sheet: ExcelJS.Worksheet, table: Table): Promise<void> {
   const formats = cellFormats(table);
   const { title: heading, company, facts, notes = [] } = table;
-  const body = new SheetBody(sheet, [
-    { width: 30, heading, style: { font: { ...BOLD, size: 14 } } },
-    { width: 30 },
-  ]);
+  const body = new SheetBody(sheet, [30, 30]);
+  body.addRow([heading], [body.styleId({ font: { ...BOLD, size: 14 } })]);
   const plain = body.styleId({});
   const about = [
     { title: 'Company', value: company.name },

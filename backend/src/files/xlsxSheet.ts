@@ -21,26 +21,19 @@ function textCell(text: string): string {
 }
 
 /**
- * ExcelJS writes the workbook, its styles and each sheet's heading. The rows below are written
+ * ExcelJS writes the workbook, its styles and the frame of each sheet. The rows are written
  * here, because it would build an object for each cell and never wait for its compressor.
  */
 export class SheetBody {
   private readonly streaming: StreamingSheet;
   private readonly letters: string[];
   private pending = '';
-  private lastRow = 1;
+  private lastRow = 0;
 
-  constructor(
-    sheet: ExcelJS.Worksheet,
-    columns: readonly { width: number; heading?: string; style?: Style }[],
-  ) {
-    sheet.columns = columns.map(({ width }) => ({ width }));
-    const row = sheet.addRow([]);
-    columns.forEach(({ heading, style }, index) => {
-      // Rich text is how ExcelJS writes an inline string.
-      if (heading) Object.assign(row.getCell(index + 1), { style, value: { richText: [{ text: heading }] } });
-    });
-    row.commit();
+  constructor(sheet: ExcelJS.Worksheet, widths: readonly number[]) {
+    sheet.columns = widths.map((width) => ({ width }));
+    // An empty row makes ExcelJS write all that comes before the rows, and nothing else.
+    sheet.addRow([]).commit();
     this.letters = sheet.columns.map(({ letter = '' }) => letter);
     this.streaming = sheet as unknown as StreamingSheet;
   }

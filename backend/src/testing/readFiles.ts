@@ -11,7 +11,7 @@ export async function readPdf(bytes: Uint8Array): Promise<string[]> {
 
 function valueOf(cell: ExcelJS.Cell): SheetValue {
   if (cell.formula) throw new Error(`${cell.address} holds a formula`);
-  return cell.type === ExcelJS.ValueType.RichText ? cell.text : (cell.value as SheetValue);
+  return cell.value as SheetValue;
 }
 
 function rowsOf(sheet: ExcelJS.Worksheet | undefined): SheetValue[][] {

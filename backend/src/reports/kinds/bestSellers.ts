@@ -18,18 +18,22 @@ interface Sold {
 async function soldIn(scope: JobScope): Promise<Sold[]> {
   const sold = new Map<string, Sold>();
   const stretches = stretchesOf(scope.range);
+  // Both forms make the engine start from the sales in the range, and not scan every line ever sold.
+  const ofSale = sql`line.company_id = sales.company_id and line.sale_id = sales.id`;
+  const lines =
+    scope.database.engine === 'sqlite'
+      ? sql`cross join sale_lines as line on ${ofSale}`
+      : sql`cross join lateral (select * from sale_lines as line where ${ofSale} offset 0) as line`;
   for (const [index, range] of stretches.entries()) {
     // Some tills send a refund's lines with a minus sign and some without.
-    // The cross join makes SQLite start from the sales in the range.
     const { rows } = await sql<{ product_id: string; qty: number; unit_price: number; times: number }>`
       select line.product_id, line.qty, line.unit_price, sum(case when sales.total >= 0 then 1 when exists (
         select 1 from sale_lines as other
         where other.company_id = sales.company_id and other.sale_id = sales.id
           and (other.qty < 0 or other.unit_price < 0)
       ) then 1 else -1 end) as times
-      from sales cross join sale_lines as line
+      from sales ${lines}
       where ${inScope({ ...scope, range }, 'sales')} and sales.bucket <> 'voided'
-        and line.company_id = sales.company_id and line.sale_id = sales.id
       group by 1, 2, 3`.execute(scope.trx);
 
     for (const { product_id: id, qty, unit_price, times } of rows) {
