@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 import { invalid } from '../refusal';
-import type { Trx } from './database';
-import { inChunks } from './expressions';
+import { isAmong } from './expressions';
+import type { CompanyTransaction } from './insertRows';
 import type { Tables } from './tables';
 
 const NOUNS = { accounts: 'account', clients: 'client', products: 'product', receivables: 'receivable' };
@@ -14,21 +14,17 @@ const MAX_REPORTED = 100;
  * Returns a look-up of the record for each of these ids.
  */
 export async function requireKnown<Table extends Referable>(
-  { trx, company }: { trx: Trx; company: { id: string } },
+  { database, trx, company }: CompanyTransaction,
   table: Table,
   ids: readonly string[],
   fieldAt: (index: number) => string,
 ): Promise<(id: string) => Selectable<Tables[Table]>> {
-  const known = new Map<string, unknown>();
-  for (const chunk of inChunks([...new Set(ids)])) {
-    const rows = await trx
-      .selectFrom(table as Referable)
-      .selectAll()
-      .where('company_id', '=', company.id)
-      .where('id', 'in', chunk)
-      .execute();
-    for (const row of rows) known.set(row.id, row);
-  }
+  const rows = await trx
+    .selectFrom(table as Referable)
+    .selectAll()
+    .where(isAmong(database, company.id, 'id', [...new Set(ids)]))
+    .execute();
+  const known = new Map<string, unknown>(rows.map((row) => [row.id, row]));
 
   const causes = ids.flatMap((id, index) =>
     known.has(id) ? [] : [[fieldAt(index), `This company has no ${NOUNS[table]} "${id}"`] as const],

@@ -1,30 +1,24 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
+import { EARLIEST_INSTANT, LATEST_INSTANT } from '@sales-dashboard/contract/fields';
 import { QUANTITY_SCALE, TAX_RATE_SCALE, toDecimal, toShortDecimal } from '@sales-dashboard/contract/money';
 import type { DocumentDetail, DocumentSummary } from '@sales-dashboard/contract/routes/documents';
-import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../db/database';
-import { holdsText } from '../db/expressions';
-import { newestFirst, readPage, type Page } from '../db/paging';
+import type { Page } from '../db/paging';
+import { readListingPage } from '../db/search/listingPage';
 import type { Tables } from '../db/tables';
+import type { Call } from '../http/route';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { notFound } from '../refusal';
 import type { StoredDocument } from './saveDocuments';
 
 type NamedDocument = StoredDocument & { client_name: string };
 
-function documentsOf(
-  db: Queries,
-  company: CompanyRow,
-): SelectQueryBuilder<Tables, 'documents', NamedDocument> {
+function namedDocuments(db: Queries): SelectQueryBuilder<Tables, 'documents', NamedDocument> {
   const clientName = sql<string>`(
     select name from clients where clients.company_id = documents.company_id and clients.id = documents.client_id
   )`;
-  return db
-    .selectFrom('documents')
-    .selectAll()
-    .select(clientName.as('client_name'))
-    .where('company_id', '=', company.id);
+  return db.selectFrom('documents').selectAll().select(clientName.as('client_name'));
 }
 
 function summaryOf(row: NamedDocument, scale: number): DocumentSummary {
@@ -54,23 +48,18 @@ function lineOf(row: Tables['document_lines'], scale: number): DocumentDetail['l
   };
 }
 
-export async function listDocuments(
-  db: Queries,
-  company: CompanyRow,
-  { type, search, cursor }: CheckedInput<'GET /documents'>['query'],
-): Promise<Page<DocumentSummary>> {
-  let query = documentsOf(db, company).where('type', '=', type);
-  if (search) {
-    const clients = db
-      .selectFrom('clients')
-      .select('clients.id')
-      .where('clients.company_id', '=', company.id)
-      .where(holdsText('clients.search', search));
-    query = query.where((where) =>
-      where.or([holdsText('documents.search', search), where('client_id', 'in', clients)]),
-    );
-  }
-  const { items, nextCursor } = await readPage(query, newestFirst('documents', 'issued_at'), cursor);
+export async function listDocuments({
+  database,
+  company,
+  query: { type, search, cursor },
+  request: { signal },
+}: Call<'GET /documents'>): Promise<Page<DocumentSummary>> {
+  const range = { from: EARLIEST_INSTANT, to: LATEST_INSTANT };
+  const { items, nextCursor } = await readListingPage(
+    namedDocuments(database.query),
+    { database, companyId: company.id, table: 'documents', range, equal: { type }, search, signal },
+    cursor,
+  );
   return { items: items.map((row) => summaryOf(row, company.scale)), nextCursor };
 }
 
@@ -80,7 +69,10 @@ export async function loadDocuments(
   company: CompanyRow,
   ids: string[],
 ): Promise<DocumentDetail[]> {
-  const rows = await documentsOf(trx, company).where('id', 'in', ids).execute();
+  const rows = await namedDocuments(trx)
+    .where('company_id', '=', company.id)
+    .where('id', 'in', ids)
+    .execute();
   const lines = await trx
     .selectFrom('document_lines')
     .selectAll()

@@ -8,9 +8,7 @@ import { saveInvoices } from './invoices';
 import { listDocuments, loadDocument, loadDocuments } from './readDocuments';
 
 export function documentsApi(api: Api): void {
-  route(api, 'GET /documents', ({ database, company, query }) =>
-    listDocuments(database.query, company, query),
-  );
+  route(api, 'GET /documents', listDocuments);
 
   route(api, 'GET /documents/:id', ({ database, company, params }) =>
     database.snapshot((trx) => loadDocument(trx, company, params.id)),
