@@ -13,7 +13,7 @@ import { checkFile } from './checkFile';
 import { exportSales } from './exportSales';
 import { finishImport, finishImports } from './jobs/finishing';
 import { listImports, startUndo } from './jobs/pastImports';
-import { stageImport } from './jobs/staging';
+import { BATCH_SIZES, stageImport } from './jobs/staging';
 import { badFile } from './stops';
 import { whyStopped } from './wording';
 
@@ -70,7 +70,7 @@ export async function importSalesCommand(
   const company = await findCompany(database.query, companyId);
   const { check, accepted } = await withBar('Checking', async (onProgress) => {
     const job = { database, company, file: { path, name: basename(path) }, choices, onProgress };
-    return dryRun ? { check: await checkFile(job), accepted: null } : stageImport(job);
+    return dryRun ? { check: await checkFile(job), accepted: null } : stageImport(job, BATCH_SIZES.command);
   });
   if (check.verdict !== 'good') throw badFile(whyStopped(check));
 

@@ -12,7 +12,7 @@ import { invalid, Refusal, tooMany } from '../refusal';
 import { checkFile, type FileJob } from './checkFile';
 import { finishInBackground } from './jobs/background';
 import { listImports, startUndo, toPastImport } from './jobs/pastImports';
-import { stageImport } from './jobs/staging';
+import { BATCH_SIZES, stageImport } from './jobs/staging';
 import { badFile } from './stops';
 import { whyStopped } from './wording';
 
@@ -76,7 +76,7 @@ function importRoutes(api: Api): void {
   route(api, 'POST /imports/check', (call) => withUpload(call, checkFile));
 
   route(api, 'POST /imports', async (call) => {
-    const { check, accepted } = await withUpload(call, stageImport);
+    const { check, accepted } = await withUpload(call, (job) => stageImport(job, BATCH_SIZES.server));
     if (check.verdict !== 'good') throw badFile(whyStopped(check));
     background.wake();
     return { summary: check.summary, import: accepted && toPastImport(accepted) };

@@ -8,8 +8,9 @@ import { checkFile, type FileJob } from '../checkFile';
 import { shown } from '../stops';
 import type { ImportRow } from './pastImports';
 import { dropStaged, finishImports } from './finishing';
-import { BATCH_SIZE } from './steps';
 
+/** The sales in one transaction. Inside a server every request waits behind it, not only those that write. */
+export const BATCH_SIZES = { command: 1000, server: 400 };
 const BATCHES_SAVED_AT_ONCE = 5;
 
 /** Keeps the sales of a file in the database, out of every figure, until the whole file has been checked. */
@@ -20,11 +21,14 @@ class Stage {
   private batches = 0;
   private count = 0;
 
-  constructor(private readonly job: FileJob) {}
+  constructor(
+    private readonly job: FileJob,
+    private readonly batchSize: number,
+  ) {}
 
   async keep(sales: readonly IncomingSale[]): Promise<void> {
     this.waiting.push(...sales);
-    while (this.waiting.length >= BATCH_SIZE) this.closeBatch();
+    while (this.waiting.length >= this.batchSize) this.closeBatch();
     if (this.unsaved.length >= BATCHES_SAVED_AT_ONCE) await this.save();
   }
 
@@ -53,7 +57,7 @@ class Stage {
   }
 
   private closeBatch(): void {
-    const sales = this.waiting.splice(0, BATCH_SIZE);
+    const sales = this.waiting.splice(0, this.batchSize);
     this.unsaved.push(JSON.stringify(sales));
     this.count += sales.length;
   }
@@ -87,10 +91,13 @@ class Stage {
 }
 
 /** Checks a file and, if it is good, commits to importing it. `finishImport` then writes its sales. */
-export async function stageImport(job: FileJob): Promise<{ check: FileCheck; accepted: ImportRow | null }> {
+export async function stageImport(
+  job: FileJob,
+  batchSize: number,
+): Promise<{ check: FileCheck; accepted: ImportRow | null }> {
   // Its sales are matched with those that are stored, so earlier work has to be complete.
   await finishImports(job.database, { companyId: job.company.id, signal: job.signal });
-  const stage = new Stage(job);
+  const stage = new Stage(job, batchSize);
   try {
     const check = await checkFile(job, (sales) => stage.keep(sales));
     return { check, accepted: check.verdict === 'good' ? await stage.accept() : null };

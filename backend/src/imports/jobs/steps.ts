@@ -6,8 +6,7 @@ import type { CompanyWrite } from '../../ledger/companyWrite';
 import { saleEntry, saveSales } from '../../sales';
 import type { ImportRow } from './pastImports';
 
-/** The sales in one transaction: few enough that a request waiting behind it does not notice. */
-export const BATCH_SIZE = 1000;
+const SALES_REMOVED_AT_ONCE = 500;
 const BATCHES_DROPPED_AT_ONCE = 25;
 
 type Progress = Pick<Updateable<Tables['imports']>, 'status' | 'added' | 'updated'>;
@@ -48,7 +47,11 @@ async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress>
   if (await dropBatches(write, row, BATCHES_DROPPED_AT_ONCE)) return {};
 
   // Asked for by import alone, whose id is random, so that the planner takes that index.
-  const some = trx.selectFrom('sales').select('seq').where('import_id', '=', row.id).limit(BATCH_SIZE);
+  const some = trx
+    .selectFrom('sales')
+    .select('seq')
+    .where('import_id', '=', row.id)
+    .limit(SALES_REMOVED_AT_ONCE);
   const removed = await trx
     .deleteFrom('sales')
     .where('seq', 'in', some)

@@ -9,7 +9,7 @@ import type { Cell, Chunk, Row, TableFile } from './table';
 
 export const MAX_ROW_LENGTH = 100_000;
 const ENCODING_SAMPLE_BYTES = 256 * 1024;
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = { comma: ',', semicolon: ';', tab: '\t', pipe: '|' };
 
 function linesIn(cells: readonly string[]): number {
