@@ -4,6 +4,7 @@ import { Chip } from 'react-native-paper';
 import { TEXT_ZOOM } from '@/theme/textSizing';
 import { CORNER, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { spokenSelection } from './spokenSelection';
 
 export interface Choice<Value> {
   value: Value;
@@ -31,7 +32,7 @@ export function ChipRow<Value>({ label, choices, chosen, onChoose }: ChipRowProp
             key={String(value)}
             testID={testID}
             selected={selected}
-            aria-current={selected}
+            {...spokenSelection(label, selected)}
             showSelectedCheck={false}
             onPress={() => onChoose(value)}
             style={[styles.chip, selected && styles.chosenChip]}

@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useAppState } from '@/session/hooks';
 import { paperTheme } from './paperTheme';
-import { COLUMN_WIDTH, PALETTES, WIDE_WINDOW, type Scheme } from './tokens';
+import { PALETTES, type Scheme } from './tokens';
+import { useColumnWidth } from './useColumnWidth';
 import { SchemeContext } from './usePalette';
 
 function navigationTheme(scheme: Scheme): typeof DefaultTheme {
@@ -23,7 +24,7 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
     () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
     [scheme],
   );
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const maxWidth = useColumnWidth();
   const { inset, page } = PALETTES[scheme];
 
   return (
@@ -32,9 +33,7 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
         <NavigationTheme value={themes.navigation}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <View role="main" style={[styles.window, { backgroundColor: inset }]}>
-            <View style={[styles.column, { backgroundColor: page }, wide && styles.narrowed]}>
-              {children}
-            </View>
+            <View style={[styles.column, { backgroundColor: page, maxWidth }]}>{children}</View>
           </View>
         </NavigationTheme>
       </PaperProvider>
@@ -45,5 +44,4 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%' },
-  narrowed: { maxWidth: COLUMN_WIDTH },
 });

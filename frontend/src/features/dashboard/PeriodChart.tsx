@@ -1,23 +1,18 @@
 import { addToDate, type CalendarDate } from '@sales-dashboard/contract/calendar';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Loaded';
 import { useFormats, type Formats } from '@/format/useFormats';
 import { CORE_IDS } from '@/testIds/core';
 import { Comparison, type Column } from './charts/Comparison';
-import { useSlices, type Slices } from './queries';
-
-interface PeriodChartProps {
-  unit: 'day' | 'week' | 'month';
-  firstDate: CalendarDate;
-}
+import { useSlices, type Sliced, type Slices } from './queries';
 
 const CHART_SHAPE = [201];
 
 function columnsOf(
   { current, earlier, runningIndex }: Slices,
-  { unit, firstDate }: PeriodChartProps,
+  { unit, firstDate }: Sliced,
   { date }: Formats,
 ): Column[] {
   const earlierFirstDate = addToDate(firstDate, -1, unit);
@@ -48,9 +43,12 @@ function columnsOf(
   });
 }
 
-export const PeriodChart = memo(function PeriodChart(shown: PeriodChartProps): ReactElement {
+export const PeriodChart = memo(function PeriodChart(shown: Sliced): ReactElement {
   const formats = useFormats();
-  const { data, error, dataUpdatedAt, isFetchedAfterMount } = useSlices(shown.unit, shown.firstDate);
+  const { data: stored, error, dataUpdatedAt, isFetchedAfterMount } = useSlices(shown);
+  // Drawn after the figures, so that a tap on a chip does not wait for it.
+  const drawing = useDeferredValue(true, false);
+  const data = drawing && stored?.firstDate === shown.firstDate ? stored : undefined;
   const noun = shown.unit === 'day' ? 'hour' : 'day';
   // It is a request of its own, so it can be older than the figures above it.
   const dated = data && (error || !isFetchedAfterMount) ? `, as of ${formats.moment(dataUpdatedAt)}` : '';

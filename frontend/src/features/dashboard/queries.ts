@@ -1,4 +1,4 @@
-import { addToDate, type Zone } from '@sales-dashboard/contract/calendar';
+import { addToDate, type CalendarDate, type Zone } from '@sales-dashboard/contract/calendar';
 import {
   isoRange,
   planDashboard,
@@ -14,8 +14,8 @@ import type { Tally } from '@sales-dashboard/contract/routes/sales';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { request } from '@/api/client';
 import { useCompanyQuery } from '@/api/hooks';
-import { checkDeviceDay } from '@/device/deviceDay';
-import type { Selection, Shown } from './selection';
+import { checkDeviceDay, useDeviceDay } from '@/device/deviceDay';
+import { selectionAround, type Selection, type Shown } from './selection';
 
 type Context = { companyId: string; signal: AbortSignal };
 
@@ -53,6 +53,7 @@ export function findPeriod(
 }
 
 export interface Slices {
+  firstDate: CalendarDate;
   /** Null for an hour or a day that had not begun. */
   current: (Tally | null)[];
   earlier: Tally[];
@@ -60,20 +61,29 @@ export interface Slices {
   runningIndex: number;
 }
 
-export function useSlices(unit: 'day' | 'week' | 'month', firstDate: string): UseQueryResult<Slices> {
-  return useCompanyQuery(['slices', unit, firstDate], async (context) => {
-    const { zone } = checkDeviceDay();
-    const now = Date.now();
-    const current = slicesOf(unit, firstDate, zone);
-    const ranges = [...current, ...slicesOf(unit, addToDate(firstDate, -1, unit), zone)].map(isoRange);
-    const { series } = await request('POST /dashboard/series', { body: { ranges }, ...context });
-    return {
-      current: current.map(({ from }, index) => {
-        const tally = series[index] ?? null;
-        return from > now && Number(tally?.total) === 0 ? null : tally;
-      }),
-      earlier: series.slice(current.length),
-      runningIndex: current.findIndex(({ from, to }) => from <= now && now < to),
-    };
+export type Sliced = Shown & { unit: 'day' | 'week' | 'month' };
+
+async function readSlices({ unit, firstDate }: Sliced, context: Context): Promise<Slices> {
+  const { zone } = checkDeviceDay();
+  const now = Date.now();
+  const current = slicesOf(unit, firstDate, zone);
+  const ranges = [...current, ...slicesOf(unit, addToDate(firstDate, -1, unit), zone)].map(isoRange);
+  const { series } = await request('POST /dashboard/series', { body: { ranges }, ...context });
+  return {
+    firstDate,
+    current: current.map(({ from }, index) => {
+      const tally = series[index] ?? null;
+      return from > now && Number(tally?.total) === 0 ? null : tally;
+    }),
+    earlier: series.slice(current.length),
+    runningIndex: current.findIndex(({ from, to }) => from <= now && now < to),
+  };
+}
+
+/** A chip's chart is stored under the chip's name, so check that its `firstDate` is the one wanted. */
+export function useSlices(sliced: Sliced): UseQueryResult<Slices> {
+  const selection = selectionAround(sliced.unit, sliced.firstDate, useDeviceDay().today);
+  return useCompanyQuery(['slices', selection], (context) => readSlices(sliced, context), {
+    keepOffline: typeof selection === 'string',
   });
 }

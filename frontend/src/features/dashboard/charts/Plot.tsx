@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useFormats } from '@/format/useFormats';
-import { CORNER } from '@/theme/tokens';
+import { CORNER, SPACE } from '@/theme/tokens';
+import { useColumnWidth } from '@/theme/useColumnWidth';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { compact, roundTicks } from './axis';
 import { drawings } from './lazyDrawings';
@@ -25,6 +26,8 @@ interface PlotProps {
 
 const HEIGHT = 120;
 const AXIS_WIDTH = 36;
+/** The page's, the card's and the axis. It spares a second pass wherever layout agrees. */
+const MARGINS = 4 * SPACE[4] + 2 + AXIS_WIDTH;
 const TICK_WIDTH = 40;
 const TICK_HEIGHT = 14;
 
@@ -34,7 +37,7 @@ export function Plot({ columns, chosen, onChoose, description, testID }: PlotPro
   const palette = usePalette();
   const { number } = useFormats();
   const charts = drawings.useExports();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useColumnWidth() - MARGINS);
   const ticks = roundTicks(Math.max(...columns.flatMap(({ earlier, current }) => [earlier, current])));
   const [top = 1] = ticks;
   const slot = width / columns.length;
@@ -72,7 +75,7 @@ export function Plot({ columns, chosen, onChoose, description, testID }: PlotPro
           ),
         )}
         <View testID={`${testID}-bars`} style={styles.bars}>
-          {width > 0 && typeof charts === 'object' ? (
+          {typeof charts === 'object' ? (
             <charts.PairedBars pairs={pairs} width={width} height={HEIGHT} top={top} />
           ) : null}
         </View>
