@@ -70,7 +70,9 @@ test('with no stream, it refreshes every 60 s, and never in the background', asy
 }) => {
   await page.clock.install({ time: NOON });
   await setFaults({ route: 'GET /events', status: 500 });
+  const refused = page.waitForResponse('**/api/events');
   await signIn(page, shop);
+  await refused;
   await expectTexts(page, { 'headline-count': '0' });
   await sell(shop, { total: '1', paidAt: NOON });
   await page.clock.fastForward(60_000);

@@ -113,9 +113,9 @@ test('a stored list is dated while a slow server has not confirmed it', async ({
 test('a server that hangs is given up on after 20 s', async ({ page, shop, setFaults }) => {
   await setFaults({ route: 'POST /dashboard', delayMs: 100_000 });
   await page.clock.install();
-  const asked = page.waitForRequest('**/api/dashboard');
+  const live = page.waitForResponse('**/api/events');
   await signIn(page, shop);
-  await asked;
+  await live;
   await expect(page.getByTestId('skeleton')).toBeVisible();
   await page.clock.fastForward(20_000);
   await expect(page.getByText('The server took too long to answer')).toBeVisible();
