@@ -15,6 +15,7 @@ import { SaleNames } from './reading/fileSales';
 import { Findings } from './reading/findings';
 import { readSales } from './reading/readSales';
 import type { ReadingRules } from './reading/rowReader';
+import { askIfIdIsReused } from './reusedIds';
 import { badFile, Doubt } from './stops';
 import { Summing } from './summary';
 import { openFile, type SalesFile } from './tables/openFile';
@@ -71,7 +72,10 @@ async function checkRows(job: FileJob, rules: ReadingRules, keep: Keep | undefin
       const matches = (await matcher.match(chunk)).filter(
         ({ sale, stored }) => stored || !(sale.voided && sale.idSource === 'refund'),
       );
-      for (const match of matches) summing.add(match);
+      for (const match of matches) {
+        askIfIdIsReused(match, rules);
+        summing.add(match);
+      }
       await keep?.(matches.flatMap(({ write }) => write ?? []));
     }
     job.onProgress?.(progress);

@@ -28,6 +28,10 @@ export const importChoices = z.strictObject({
   dateOrder: z.enum(['dmy', 'mdy', 'ymd'], 'Use dmy, mdy or ymd').optional(),
   decimal: z.enum(['point', 'comma'], 'Use point or comma').optional(),
   rows: z.enum(['sales', 'items', 'orders'], 'Use sales, items or orders').optional(),
+  knownIds: z
+    .literal('correct', 'Use correct')
+    .optional()
+    .describe('A row corrects the stored sale with its id, even if both its time and its total differ'),
   sheet: text(200).optional(),
   timezone: text(100).optional(),
   encoding: text(40).optional(),

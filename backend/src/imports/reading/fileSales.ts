@@ -17,6 +17,7 @@ export interface FileSale extends Pick<RowSale, 'number' | 'clientId' | 'userId'
    * - `refund`: made from the order that it is for, as later exports may show a larger refund.
    */
   idSource: 'given' | 'made' | 'refund';
+  line: number;
   paidAt: Instant;
   total: Minor;
   /** Undefined where the file gives no methods at all. */
@@ -41,6 +42,7 @@ export class SaleNames {
     const record: FileSale = {
       id,
       idSource,
+      line: sale.row.line,
       paidAt,
       total,
       method,
