@@ -133,6 +133,22 @@ describe('a convention holds for a whole column', () => {
     expect((await check(file, { encoding: 'utf-8' })).first[0].cause).toContain('cannot be read');
   });
 
+  test('a first accent far down is read as UTF-8, or else refused where it would be used', async () => {
+    const filler = `2025-03-01,1,cash,Pier,${'x'.repeat(1000)}\n`.repeat(300);
+    const file = (row) => `date,total,method,store,note\n${filler}2025-03-02,2,${row}\n`;
+    const windows = (row) => iconv.encode(file(row), 'windows-1252');
+    const last = async (contents, options?) => (await imported(contents, options)).sales.at(-1);
+
+    expect(await last(file('Espèces,Café,'))).toBe('2025-03-02T00:00 200 cash Café');
+    expect(await last(windows('cash,Pier,Café'))).toBe('2025-03-02T00:00 200 cash Pier');
+    expect((await check(windows('Espèces,Pier,'))).first).toMatchObject([
+      { line: 302, column: 'method', cause: expect.stringContaining('--encoding') },
+    ]);
+    expect(await last(windows('Espèces,Café,'), { encoding: 'windows-1252' })).toBe(
+      '2025-03-02T00:00 200 cash Café',
+    );
+  });
+
   test('two sheets of sales raise a question', async () => {
     const month = (total) => [
       ['Date', 'Total'],

@@ -18,6 +18,8 @@ import { RowKinds } from './rowKinds';
 import { storableText } from './textCells';
 
 const TEXT_FIELDS = ['id', 'number', 'clientId', 'userId', 'location'] as const;
+const UNDECODED =
+  'Holds a character that cannot be read. Name the encoding with --encoding, or save the file as "CSV UTF-8"';
 
 /** What one row says. It may be a whole sale or one of its line items. */
 export interface RowSale extends Partial<Record<(typeof TEXT_FIELDS)[number], string>> {
@@ -45,6 +47,7 @@ export interface ReadingRules {
 /** Reads one row at a time. A row that gives no sale is noted in `findings`, as skipped or as bad. */
 export class RowReader {
   private readonly fields;
+  private readonly usedColumns;
   private readonly amountOf;
   private readonly isOurCurrency;
   private readonly kinds;
@@ -56,6 +59,7 @@ export class RowReader {
     private readonly findings: Findings,
   ) {
     this.fields = rules.plan.fields;
+    this.usedColumns = [...Object.values(this.fields), ...rules.plan.tenders.map(({ column }) => column)];
     this.amountOf = amountReader(rules.company, rules.choices.decimal);
     this.isOurCurrency = remembering(currencyTest(rules.company.currency));
     this.kinds = new RowKinds(rules.plan, rules.choices, findings);
@@ -71,6 +75,8 @@ export class RowReader {
 
   read(row: Row): RowSale | undefined {
     const { fields, findings } = this;
+    const garbled = this.usedColumns.find((column) => textIn(row, column).includes('\ufffd'));
+    if (garbled) return findings.refuse(row, garbled, UNDECODED);
     const kind = this.kinds.kind(row);
     const paidAt = kind && this.paidAt(row);
     if (!kind || paidAt === undefined) return undefined;

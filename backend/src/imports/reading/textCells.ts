@@ -3,7 +3,7 @@ import type { Cell } from '../tables/table';
 import { unguarded } from '../values/formulaGuard';
 
 const MAX_LENGTH = 200;
-const UNSTORABLE = /[\0\ufffd\p{Cs}]/u;
+const UNSTORABLE = /[\0\p{Cs}]/u;
 
 /** An id, number or place as it will be stored. */
 export function storableText(cell: Cell): string | Unreadable {

@@ -62,8 +62,9 @@ function readChunks(path: string, size: number, encoding: string, delimiter: str
 }
 
 export async function openCsv(path: string, size: number, choices: ImportChoices): Promise<TableFile> {
-  const encoding =
-    choices.encoding ?? (await chardet.detectFile(path, { sampleSize: ENCODING_SAMPLE_BYTES }));
+  const named = choices.encoding ?? (await chardet.detectFile(path, { sampleSize: ENCODING_SAMPLE_BYTES }));
+  // "ASCII" says only that the sample had no other bytes.
+  const encoding = named === 'ASCII' ? 'utf-8' : named;
   if (!encoding || !iconv.encodingExists(encoding)) {
     throw badFile(
       `Text in the encoding "${encoding}" cannot be read. Save the file as UTF-8 CSV or as xlsx.`,
