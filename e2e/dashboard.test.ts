@@ -142,6 +142,20 @@ test.describe('with a year of sales', () => {
     await expectTexts(page, { 'chart-year-earlier': '$0.00', 'chart-year-current': '—' });
   });
 
+  test('bars stand in their own columns', async ({ page }) => {
+    const columnsWithBars = (chart: string, columns: number) =>
+      page.getByTestId(`${chart}-bars`).evaluate((plot, count) => {
+        const box = plot.getBoundingClientRect();
+        return [...plot.querySelectorAll('div')]
+          .filter((view) => getComputedStyle(view).backgroundColor !== 'rgba(0, 0, 0, 0)')
+          .map((view) => view.getBoundingClientRect())
+          .filter(({ width, height }) => width > 0 && height > 0)
+          .map(({ left, width }) => Math.floor(((left + width / 2 - box.left) / box.width) * count));
+      }, columns);
+    await expect.poll(() => columnsWithBars('chart-period', 24)).toEqual([9, 9, 14, 18]);
+    await expect.poll(() => columnsWithBars('chart-year', 12)).toEqual([1, 2, 2]);
+  });
+
   test('the period is shared as a short text', async ({ page, context }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await expectTexts(page, { 'headline-total': '$90.00' });

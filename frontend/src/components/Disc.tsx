@@ -3,12 +3,10 @@ import { Text, View } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 
+/** The first letter or digit of each of the first two words that have one. */
 function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map((word) => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
+  const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
 }
 
 interface DiscProps {

@@ -9,10 +9,10 @@ import { useFormats } from '@/format/useFormats';
 import { CORE_IDS, type Headline } from '@/testIds/core';
 import { CORNER, SPACE } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
-import { useTextScale } from '@/theme/useTextScale';
 import { openHistory } from '../history';
 import { ChangeBadge } from './ChangeBadge';
 import { headlinesOf } from './headlines';
+import { useStacked } from './useStacked';
 
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
@@ -21,7 +21,7 @@ export function Hero({ shown, baseline }: { shown: PeriodReading; baseline: stri
   const styles = useStyles();
   const { accent, accentSoft } = usePalette();
   const headlines = headlinesOf(shown, useFormats());
-  const stacked = useTextScale() >= 1.5;
+  const stacked = useStacked([headlines.count.value, headlines.average.value]);
 
   function headline(name: Headline, size: number, style?: StyleProp<ViewStyle>): ReactElement {
     const { label, value, earlier, change } = headlines[name];

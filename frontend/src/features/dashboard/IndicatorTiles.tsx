@@ -12,8 +12,8 @@ import { Tappable } from '@/components/Tappable';
 import { useFormats } from '@/format/useFormats';
 import { CORE_IDS } from '@/testIds/core';
 import { SPACE } from '@/theme/tokens';
-import { useTextScale } from '@/theme/useTextScale';
 import { openHistory, type HistoryKind } from '../history';
+import { useStacked } from './useStacked';
 
 interface TileProps {
   name: string;
@@ -26,7 +26,8 @@ interface TileProps {
 
 function Tile({ name, label, icon, total, note, onPress }: TileProps): ReactElement {
   const { money } = useFormats();
-  const width = { flexBasis: useTextScale() < 1.5 ? '40%' : '100%' } as const;
+  const amount = money.amount(total);
+  const width = { flexBasis: useStacked([amount]) ? '100%' : '40%' } as const;
   return (
     <Tappable onPress={onPress} style={[useCardStyles().card, styles.tile, width]}>
       <Disc icon={icon} size={40} />
@@ -34,7 +35,7 @@ function Tile({ name, label, icon, total, note, onPress }: TileProps): ReactElem
         {label}
       </AppText>
       <Figure size={22} testID={CORE_IDS.tile(name)}>
-        {money.amount(total)}
+        {amount}
       </Figure>
       <AppText face="caption" tone="muted">
         {note}

@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { Tappable } from '@/components/Tappable';
 import { useDeviceDay } from '@/device/deviceDay';
 import { useFormats } from '@/format/useFormats';
@@ -13,6 +14,7 @@ import { CORE_IDS } from '@/testIds/core';
 import { SPACE } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { ChangeBadge } from './ChangeBadge';
+import { useStacked } from './useStacked';
 import { cutOff, dayName } from './wording';
 
 interface RecentDaysProps {
@@ -25,6 +27,7 @@ export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDa
   const formats = useFormats();
   const { today } = useDeviceDay();
   const { money, scale } = formats;
+  const stacked = useStacked(reading.days.map(({ total }) => money.amount(total)));
   const unfinished = reading.today === today ? 'so far' : `until ${cutOff(reading)}`;
 
   return (
@@ -49,9 +52,14 @@ export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDa
                     {`  ${formats.date(day.firstDate, 'short')}${index === 0 ? `, ${unfinished}` : ''}`}
                   </AppText>
                 </AppText>
-                <AppText face="strong" testID={CORE_IDS.day(daysAgo, 'total')} style={styles.total}>
+                <Figure
+                  size={15}
+                  align="right"
+                  testID={CORE_IDS.day(daysAgo, 'total')}
+                  style={stacked ? styles.ownLine : styles.restOfLine}
+                >
                   {money.amount(day.total)}
-                </AppText>
+                </Figure>
               </View>
               <View style={styles.line}>
                 <AppText face="caption" tone="muted">
@@ -60,7 +68,7 @@ export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDa
                     {money.average(day.total, day.count)}
                   </AppText>
                 </AppText>
-                <View style={styles.total}>
+                <View style={styles.change}>
                   <ChangeBadge change={change} testID={CORE_IDS.day(daysAgo, 'change')} />
                 </View>
               </View>
@@ -75,5 +83,7 @@ export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDa
 const useStyles = themedStyles((palette) => ({
   day: { paddingVertical: SPACE[2], gap: 2, borderTopWidth: 1, borderTopColor: palette.line },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE[2] },
-  total: { marginLeft: 'auto', maxWidth: '100%' },
+  ownLine: { width: '100%' },
+  restOfLine: { flexGrow: 1, flexBasis: 80, justifyContent: 'center' },
+  change: { marginLeft: 'auto', maxWidth: '100%' },
 }));

@@ -6,7 +6,7 @@ import { Figure } from '@/components/Figure';
 import { IconButton } from '@/components/Tappable';
 import { useFormats } from '@/format/useFormats';
 import { SPACE, type Tone } from '@/theme/tokens';
-import { useTextScale } from '@/theme/useTextScale';
+import { useStacked } from '../useStacked';
 import { Plot } from './Plot';
 import { Swatch } from './Swatch';
 
@@ -38,7 +38,6 @@ function busiest(columns: Column[]): number {
 /** A period against an earlier one, with both values of the chosen column as its legend. */
 export function Comparison({ columns, noun, testID }: ComparisonProps): ReactElement {
   const { money } = useFormats();
-  const stacked = useTextScale() >= 1.5;
   const [tapped, setTapped] = useState<number | null>(null);
   const underWay = columns.findIndex(({ unfinished }) => unfinished);
   const chosen = Math.max(
@@ -48,6 +47,8 @@ export function Comparison({ columns, noun, testID }: ComparisonProps): ReactEle
   const column = columns[chosen];
 
   const amount = ({ total }: Bar): string => (total === null ? NO_VALUE : money.amount(total));
+  // Decided for all columns, so that the card keeps its height while they are tapped through.
+  const stacked = useStacked(columns.flatMap(({ current, earlier }) => [amount(current), amount(earlier)]));
   const description = columns
     .flatMap(({ current, earlier }) => [current, earlier].filter(({ total }) => total !== null))
     .map((bar) => `${bar.label}: ${amount(bar)}`)

@@ -1,5 +1,6 @@
-// The chart library loads after the first figures. Import nothing else here: see lazyScreen.
+// The chart library loads after the first figures. Import only what the first screen has: see lazyScreen.
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart, PieChart } from 'react-native-gifted-charts';
 
 export interface Mark {
@@ -53,25 +54,28 @@ export const PairedBars = memo(function PairedBars({
     spacing: Math.max(0, (placed[index + 1]?.left ?? left) - left - barWidth),
   }));
   return (
-    <BarChart
-      data={bars}
-      width={width}
-      height={height}
-      maxValue={top}
-      barWidth={barWidth}
-      barBorderTopLeftRadius={2}
-      barBorderTopRightRadius={2}
-      initialSpacing={placed[0]?.left}
-      endSpacing={0}
-      hideAxesAndRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisLabelsHeight={0}
-      disableScroll
-      disablePress
-    />
+    // The library applies its own `initialSpacing` twice.
+    <View style={{ marginLeft: placed[0]?.left }}>
+      <BarChart
+        data={bars}
+        width={width}
+        height={height}
+        maxValue={top}
+        barWidth={barWidth}
+        barBorderTopLeftRadius={2}
+        barBorderTopRightRadius={2}
+        initialSpacing={0}
+        endSpacing={0}
+        hideAxesAndRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisLabelsHeight={0}
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }, sameDrawing);
