@@ -1,5 +1,5 @@
 import { CHANGES_PER_READ } from '@sales-dashboard/contract/changeFeed';
-import type { Trx } from './database';
+import type { CompanyTransaction, Trx } from './database';
 import type { Tables } from './tables';
 
 type ChangedTable = Tables['record_changes']['record_table'];
@@ -15,7 +15,7 @@ export interface Changes<Item> {
  * The company must be locked: positions then commit in order, so a reader can miss none.
  */
 export async function noteChange(
-  { trx, company }: { trx: Trx; company: { id: string } },
+  { trx, company }: CompanyTransaction,
   table: ChangedTable,
   id: string,
 ): Promise<void> {

@@ -22,3 +22,10 @@ export interface Database {
   watch(listener: ChangeListener): Promise<void>;
   close(): Promise<void>;
 }
+
+/** Where and for whom rows are read or written. */
+export interface CompanyTransaction {
+  database: Database;
+  trx: Trx;
+  company: { id: string };
+}

@@ -1,14 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Database, Trx } from './database';
+import type { CompanyTransaction } from './database';
 import { integerAt, textAt } from './expressions';
 import type { Tables } from './tables';
-
-/** Where and for whom rows are written. */
-export interface CompanyTransaction {
-  database: Database;
-  trx: Trx;
-  company: { id: string };
-}
 
 /** Rows without their company. Each has the same columns, holding text, whole numbers or null. */
 type Rows = readonly Record<string, unknown>[];

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database, Trx } from './database';
+import type { CompanyTransaction } from './database';
 import { integerAt } from './expressions';
 import type { Change } from './merge';
 
@@ -10,7 +10,7 @@ const KEPT_COLUMNS = { accounts: 'moved', receivables: 'paid' };
  * `share` names a child's parent and what it adds there.
  */
 export async function adjustKeptSums<Child>(
-  { database, trx, company }: { database: Database; trx: Trx; company: { id: string } },
+  { database, trx, company }: CompanyTransaction,
   table: keyof typeof KEPT_COLUMNS,
   changes: readonly Change<Child>[],
   share: (child: Child) => [parentId: string, amount: number],

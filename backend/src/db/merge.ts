@@ -1,7 +1,8 @@
 import type { BatchOutcome } from '@sales-dashboard/contract/fields';
 import { sql, type Selectable } from 'kysely';
+import type { CompanyTransaction } from './database';
 import { isAmong } from './expressions';
-import { insertRows, type CompanyTransaction } from './insertRows';
+import { insertRows } from './insertRows';
 import { SEARCHED_TABLES, type SearchedTable } from './search/searchedTables';
 import type { Tables } from './tables';
 import type { RecordColumns } from './tables/columns';

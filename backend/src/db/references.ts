@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 import { invalid } from '../refusal';
+import type { CompanyTransaction } from './database';
 import { isAmong } from './expressions';
-import type { CompanyTransaction } from './insertRows';
 import type { Tables } from './tables';
 
 const NOUNS = { accounts: 'account', clients: 'client', products: 'product', receivables: 'receivable' };

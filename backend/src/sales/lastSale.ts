@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
+import type { CompanyTransaction } from '../db/database';
 import { integerAt } from '../db/expressions';
-import type { CompanyRead } from '../ledger/readTotals';
 
 /** For each instant, the time of the latest sale before it. Voided sales and refunds are passed over. */
 export async function lastSalesBefore(
-  { database, trx, company }: CompanyRead,
+  { database, trx, company }: CompanyTransaction,
   instants: readonly number[],
 ): Promise<(number | null)[]> {
   const { rows } = await sql<{ paid_at: number | null }>`
