@@ -2,8 +2,9 @@ import { toIso } from '@sales-dashboard/contract/calendar';
 import { EARLIEST_INSTANT, LATEST_INSTANT } from '@sales-dashboard/contract/fields';
 import { QUANTITY_SCALE, TAX_RATE_SCALE, toDecimal, toShortDecimal } from '@sales-dashboard/contract/money';
 import type { DocumentDetail, DocumentSummary } from '@sales-dashboard/contract/routes/documents';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../db/database';
+import { nameOf } from '../db/nameOf';
 import type { Page } from '../db/paging';
 import { readListingPage } from '../db/search/listingPage';
 import type { Tables } from '../db/tables';
@@ -15,9 +16,7 @@ import type { StoredDocument } from './saveDocuments';
 type NamedDocument = StoredDocument & { client_name: string };
 
 function namedDocuments(db: Queries): SelectQueryBuilder<Tables, 'documents', NamedDocument> {
-  const clientName = sql<string>`(
-    select name from clients where clients.company_id = documents.company_id and clients.id = documents.client_id
-  )`;
+  const clientName = nameOf('clients', 'documents', 'client_id').$notNull();
   return db.selectFrom('documents').selectAll().select(clientName.as('client_name'));
 }
 

@@ -1,11 +1,11 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import type { HistoryFilter, HistoryItem } from '@sales-dashboard/contract/routes/history';
+import { nameOf } from '../db/nameOf';
 import type { Page } from '../db/paging';
 import type { Listing } from '../db/search/listing';
 import { readListingPage } from '../db/search/listingPage';
 import { listingOf, type HistoryRead } from './listing';
-import { nameOf } from './nameOf';
 import { saleStatus } from './saleStatus';
 
 type Row = Pick<HistoryItem, 'id' | 'title' | 'party'> &
@@ -18,7 +18,7 @@ const ROW_READERS: Record<Listing['table'], RowReader> = {
     const sales = listing.database.query
       .selectFrom('sales')
       .select(['id', 'number', 'paid_at as at', 'total as amount', 'payment_method', 'bucket'])
-      .select(nameOf('clients', listing.companyId, 'sales.client_id').as('party'));
+      .select(nameOf('clients', 'sales', 'client_id').as('party'));
     const page = await readListingPage(sales, listing, cursor);
     const items = page.items.map((row) => ({
       ...row,
@@ -32,7 +32,7 @@ const ROW_READERS: Record<Listing['table'], RowReader> = {
     const movements = listing.database.query
       .selectFrom('movements')
       .select(['id', 'concept as title', 'moved_at as at', 'amount'])
-      .select(nameOf('accounts', listing.companyId, 'movements.account_id').as('party'));
+      .select(nameOf('accounts', 'movements', 'account_id').as('party'));
     return readListingPage(movements, listing, cursor);
   },
 
@@ -40,7 +40,7 @@ const ROW_READERS: Record<Listing['table'], RowReader> = {
     const documents = listing.database.query
       .selectFrom('documents')
       .select(['id', 'number as title', 'issued_at as at', 'total as amount'])
-      .select(nameOf('clients', listing.companyId, 'documents.client_id').as('party'));
+      .select(nameOf('clients', 'documents', 'client_id').as('party'));
     return readListingPage(documents, listing, cursor);
   },
 };

@@ -8,15 +8,15 @@ import {
 } from '@sales-dashboard/contract/money';
 import type { SaleDetail } from '@sales-dashboard/contract/routes/history';
 import type { Trx } from '../db/database';
+import { nameOf } from '../db/nameOf';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { notFound } from '../refusal';
-import { nameOf } from './nameOf';
 import { saleStatus } from './saleStatus';
 
 async function linesOf(trx: Trx, { id, scale }: CompanyRow, saleId: string): Promise<SaleDetail['lines']> {
   const lines = await trx
     .selectFrom('sale_lines')
-    .select(['product_id', 'qty', 'unit_price', nameOf('products', id, 'sale_lines.product_id').as('name')])
+    .select(['product_id', 'qty', 'unit_price', nameOf('products', 'sale_lines', 'product_id').as('name')])
     .where('company_id', '=', id)
     .where('sale_id', '=', saleId)
     .orderBy('position')
@@ -36,7 +36,7 @@ export async function saleDetail(trx: Trx, company: CompanyRow, id: string): Pro
       join.onRef('memberships.user_id', '=', 'sales.user_id').on('memberships.company_id', '=', company.id),
     )
     .selectAll('sales')
-    .select(['display_name as user_name', nameOf('clients', company.id, 'sales.client_id').as('client_name')])
+    .select(['display_name as user_name', nameOf('clients', 'sales', 'client_id').as('client_name')])
     .where('sales.company_id', '=', company.id)
     .where('sales.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('This sale'));

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@sales-dashboard/contract/calendar';
 import { sum } from '@sales-dashboard/contract/money';
 import type { Queries } from '../db/database';
 import { exactSum } from '../db/expressions';
+import { nameOf } from '../db/nameOf';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { isOverdue, stillOwed } from '../receivables';
 import { amountText, countText, MOST_TOLD_SINGLY, notify, type Notice } from './notify';
@@ -21,19 +22,15 @@ interface Debtor {
 export function newlyOverdue(query: Queries, companyId: string, { since, today }: Days): Promise<Debtor[]> {
   return query
     .selectFrom('receivables')
-    .select(({ selectFrom }) => [
+    .select([
       'client_id as id',
-      selectFrom('clients')
-        .select('name')
-        .where('clients.company_id', '=', companyId)
-        .whereRef('clients.id', '=', 'receivables.client_id')
-        .as('name'),
+      nameOf('clients', 'receivables', 'client_id').as('name'),
       exactSum(stillOwed).as('owed'),
     ])
     .where('company_id', '=', companyId)
     .where('due_date', '>=', since)
     .where(isOverdue(today))
-    .groupBy('client_id')
+    .groupBy(['company_id', 'client_id'])
     .orderBy('client_id')
     .execute();
 }

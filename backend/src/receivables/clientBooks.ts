@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { findClient } from '../clients';
 import type { Database, Trx } from '../db/database';
 import { exactSum } from '../db/expressions';
+import { nameOf } from '../db/nameOf';
 import type { Tables } from '../db/tables';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { isOverdue, stillOwed } from './overdue';
@@ -50,13 +51,7 @@ export function charges({ trx, company }: ClientBooks): SelectQueryBuilder<Table
   return trx
     .selectFrom('receivables')
     .select(['id', 'amount', 'paid', 'due_date', 'document_id as documentId'])
-    .select(({ selectFrom }) =>
-      selectFrom('documents')
-        .select('number')
-        .where('documents.company_id', '=', company.id)
-        .whereRef('documents.id', '=', 'receivables.document_id')
-        .as('documentNumber'),
-    )
+    .select(nameOf('documents', 'receivables', 'document_id').as('documentNumber'))
     .where('company_id', '=', company.id);
 }
 

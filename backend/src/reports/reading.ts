@@ -83,14 +83,3 @@ export async function* rowsOf<Schema, From extends keyof Schema, Found>(
     yield rows.map(toRow);
   }
 }
-
-/** What another of the company's records is called, or null if there is no such record. */
-export function nameOf(
-  table: 'accounts' | 'clients' | 'documents',
-  owner: string,
-  idColumn: string,
-): RawBuilder<string | null> {
-  // A subquery, because it stays one index look-up for each row whatever the planner believes.
-  return sql`(select ${sql.ref(table === 'documents' ? 'named.number' : 'named.name')} from ${sql.table(table)} as named
-    where named.company_id = ${sql.ref(`${owner}.company_id`)} and named.id = ${sql.ref(`${owner}.${idColumn}`)})`;
-}

@@ -1,5 +1,6 @@
+import { nameOf } from '../../db/nameOf';
 import { takingsIn } from '../../ledger/figures';
-import { inScope, nameOf, rowsOf, sumsIn } from '../reading';
+import { inScope, rowsOf, sumsIn } from '../reading';
 import type { ReportKind } from '../scope';
 
 export const movements: ReportKind = {

@@ -1,6 +1,7 @@
 import { daysBetween } from '@sales-dashboard/contract/calendar';
+import { nameOf } from '../../db/nameOf';
 import { isOverdue, overdueSummary, stillOwed } from '../../receivables';
-import { countOf, nameOf, rowsOf } from '../reading';
+import { countOf, rowsOf } from '../reading';
 import type { ReportKind } from '../scope';
 
 export const overdue: ReportKind = {

@@ -1,4 +1,5 @@
-import { countOf, inScope, nameOf, rowsOf } from '../reading';
+import { nameOf } from '../../db/nameOf';
+import { countOf, inScope, rowsOf } from '../reading';
 import type { ReportKind } from '../scope';
 
 export const payments: ReportKind = {

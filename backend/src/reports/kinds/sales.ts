@@ -1,9 +1,10 @@
 import { divideRounded } from '@sales-dashboard/contract/money';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
+import { nameOf } from '../../db/nameOf';
 import type { Fact } from '../../files/table';
 import type { Sums } from '../../ledger/buckets';
 import { receivedIn, takingsIn } from '../../ledger/figures';
-import { inScope, nameOf, rowsOf, sumsIn } from '../reading';
+import { inScope, rowsOf, sumsIn } from '../reading';
 import type { ReportKind } from '../scope';
 
 const REFUNDS = PAYMENT_METHODS.map((method) => `${method}_refund` as const);
