@@ -1,23 +1,17 @@
 import { PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
 import type { HistoryFilter, HistoryTotal } from '@sales-dashboard/contract/routes/history';
-import { sql } from 'kysely';
-import { exactSum } from '../db/expressions';
 import type { Listing } from '../db/search/listing';
 import { stretchesOf } from '../db/search/stretches';
-import { addToBucket, emptySums, SOURCES, type Bucket, type Sums } from '../ledger/buckets';
+import { emptySums, type Sums } from '../ledger/buckets';
 import { receivedIn, takingsIn, toTally } from '../ledger/figures';
 import { totalsFor } from '../ledger/readTotals';
+import { sumRecordsInto } from '../ledger/sumRecords';
 import { KIND_BUCKETS, listingOf, type HistoryRead } from './listing';
 
 async function sumMatches(listing: Listing): Promise<Sums> {
   const sums = emptySums();
-  for (const { table, bucket, amount } of SOURCES.filter(({ table }) => table === listing.table)) {
-    for await (const stretch of stretchesOf(listing)) {
-      const { rows } = await sql<{ bucket: Bucket; count: number; total: string }>`
-        select ${sql.ref(bucket)} as bucket, count(*) as count, ${exactSum(amount)} as total
-        from ${sql.table(table)} where ${stretch} group by 1`.execute(listing.database.query);
-      for (const row of rows) addToBucket(sums, row.bucket, BigInt(row.count), BigInt(row.total));
-    }
+  for await (const stretch of stretchesOf(listing)) {
+    await sumRecordsInto(sums, listing.database.query, listing.table, stretch);
   }
   return sums;
 }

@@ -1,16 +1,11 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
-import {
-  divideRounded,
-  powerOfTen,
-  QUANTITY_SCALE,
-  toDecimal,
-  toShortDecimal,
-} from '@sales-dashboard/contract/money';
+import { QUANTITY_SCALE, toDecimal, toShortDecimal } from '@sales-dashboard/contract/money';
 import type { SaleDetail } from '@sales-dashboard/contract/routes/history';
 import type { Trx } from '../db/database';
 import { nameOf } from '../db/nameOf';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { notFound } from '../refusal';
+import { lineAmount } from '../sales';
 import { saleStatus } from './saleStatus';
 
 async function linesOf(trx: Trx, { id, scale }: CompanyRow, saleId: string): Promise<SaleDetail['lines']> {
@@ -25,7 +20,7 @@ async function linesOf(trx: Trx, { id, scale }: CompanyRow, saleId: string): Pro
     product: { id: product_id, name },
     qty: toShortDecimal(qty, QUANTITY_SCALE),
     unitPrice: toDecimal(unit_price, scale),
-    amount: toDecimal(divideRounded(BigInt(qty) * BigInt(unit_price), powerOfTen(QUANTITY_SCALE)), scale),
+    amount: toDecimal(lineAmount(qty, unit_price), scale),
   }));
 }
 

@@ -3,8 +3,9 @@ import { DAY, type Range } from '@sales-dashboard/contract/calendar';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Trx } from '../db/database';
 import type { Row } from '../files/table';
-import { addToBucket, emptySums, SOURCES, type Bucket, type Sums } from '../ledger/buckets';
+import { emptySums, type Sums } from '../ledger/buckets';
 import { totalsFor } from '../ledger/readTotals';
+import { sumRecordsInto } from '../ledger/sumRecords';
 import type { JobScope, Scope } from './scope';
 
 const BATCH_ROWS = 1000;
@@ -36,15 +37,9 @@ export async function sumsIn(scope: Scope, table: 'sales' | 'movements'): Promis
   if (scope.userId === null) return scope.read((trx) => totalsFor({ ...scope, trx }, scope.range));
 
   const sums = emptySums();
-  for (const { bucket, amount } of SOURCES.filter((source) => source.table === table)) {
-    for (const range of stretchesOf(scope.range)) {
-      const grouped = sql<{ bucket: Bucket; count: number; total: string }>`
-        select ${sql.ref(bucket)} as bucket, count(*) as count, cast(sum(${sql.ref(amount)}) as text) as total
-        from ${sql.table(table)} where ${inScope({ ...scope, range }, table)} group by 1`;
-      const { rows } = await scope.read((trx) => grouped.execute(trx));
-      for (const row of rows) addToBucket(sums, row.bucket, BigInt(row.count), BigInt(row.total));
-      await breathe();
-    }
+  for (const range of stretchesOf(scope.range)) {
+    await scope.read((trx) => sumRecordsInto(sums, trx, table, inScope({ ...scope, range }, table)));
+    await breathe();
   }
   return sums;
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { dateAt } from '@sales-dashboard/contract/calendar';
-import { findZone, namedZone } from '@sales-dashboard/contract/namedZone';
+import { namedZone } from '@sales-dashboard/contract/namedZone';
 import { REPORTS } from '@sales-dashboard/contract/reports';
 import type { ReportRequest } from '@sales-dashboard/contract/routes/reports';
 import { sendFile } from '../files/sendFile';
+import { requestedZone } from '../http/requestedZone';
 import { route, type Api } from '../http/route';
 import type { CompanyRow } from '../ledger/companyWrite';
-import { conflict, invalid } from '../refusal';
+import { conflict } from '../refusal';
 import { addJob, deleteJob, findJob, KEPT_MS, toReportJob } from './jobs';
 import { reportSource } from './reportSource';
 import { ReportRunner } from './runner';
@@ -19,13 +20,11 @@ function orderFor(
   company: CompanyRow,
   { type, from, to, timeZone, userId, format, locale }: ReportRequest,
 ): Order {
-  const zone = findZone(timeZone ?? company.timezone);
-  if (!zone) throw invalid({ timeZone: 'Use an IANA time zone, such as Europe/Kyiv' });
   return {
     type,
     from_date: from,
     to_date: to,
-    time_zone: zone.name,
+    time_zone: requestedZone(timeZone ?? company.timezone).name,
     user_id: userId ?? null,
     format,
     locale: locale ?? null,

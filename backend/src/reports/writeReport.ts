@@ -1,5 +1,6 @@
 import type { Writable } from 'node:stream';
 import { REPORTS } from '@sales-dashboard/contract/reports';
+import { findCompany } from '../companies';
 import type { Database, Trx } from '../db/database';
 import { refuseIfTooLarge, type Fact } from '../files/table';
 import { writeTable } from '../files/writeTable';
@@ -44,11 +45,7 @@ export function writeReport(
   progress: JobScope['progress'],
 ): Promise<void> {
   return database.snapshot(async (trx) => {
-    const company = await trx
-      .selectFrom('companies')
-      .selectAll()
-      .where('id', '=', job.company_id)
-      .executeTakeFirstOrThrow();
+    const company = await findCompany(trx, job.company_id);
     const scope: JobScope = {
       ...scopeOf(database, company, job),
       trx,

@@ -1,12 +1,11 @@
-import { divideRounded, powerOfTen, QUANTITY_SCALE, sum } from '@sales-dashboard/contract/money';
+import { sum } from '@sales-dashboard/contract/money';
 import { sql } from 'kysely';
 import { inChunks } from '../../db/expressions';
 import type { Row } from '../../files/table';
 import { receivedIn } from '../../ledger/figures';
+import { lineAmount } from '../../sales';
 import { inScope, stretchesOf, sumsIn } from '../reading';
 import type { JobScope, ReportKind } from '../scope';
-
-const ONE_UNIT = powerOfTen(QUANTITY_SCALE);
 
 interface Sold {
   id: string;
@@ -39,7 +38,7 @@ async function soldIn(scope: JobScope): Promise<Sold[]> {
     for (const { product_id: id, qty, unit_price, times } of rows) {
       const product = sold.get(id) ?? { id, qty: 0n, amount: 0n };
       product.qty += BigInt(qty) * BigInt(times);
-      product.amount += divideRounded(BigInt(qty) * BigInt(unit_price), ONE_UNIT) * BigInt(times);
+      product.amount += lineAmount(qty, unit_price) * BigInt(times);
       sold.set(id, product);
     }
     scope.progress((index + 1) / stretches.length);
