@@ -33,7 +33,7 @@ export interface Period extends Span {
   baseline: Span & { partial: boolean };
 }
 
-export const RECENT_DAY_COUNT = 5;
+const RECENT_DAY_COUNT = 5;
 
 function spanOf(firstDate: CalendarDate, lastDate: CalendarDate, zone: Zone): Span {
   return { firstDate, lastDate, ...rangeOfDates(firstDate, lastDate, zone) };

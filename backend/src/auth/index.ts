@@ -5,7 +5,7 @@ export { activeMemberships } from './memberships';
 export { enrolUser, resetPassword } from './operator';
 export { hashPassword, passwordMatches } from './passwords';
 export { authApi, SMALL_BODY } from './routes';
-export { hashSecret, newSecret } from './secrets';
+export { hashSecret } from './secrets';
 export { endOtherSessions, startSession } from './sessions';
 export { limitPasswordGuesses } from './signIn';
 export { addMember, lockAccount, namedAs, NO_INVITATION, replacePassword } from './users';

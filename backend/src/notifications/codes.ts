@@ -11,7 +11,7 @@ const DIGITS = 6;
 const LIFE_MS = 5 * MINUTE;
 const TRIES = 3;
 /** Unused codes within one lifetime. Without it, a till could guess on for ever by asking again. */
-export const MAX_OPEN_CODES = 30;
+const MAX_OPEN_CODES = 30;
 
 const SPENT: Record<Exclude<CodeStatus, 'waiting'>, string> = {
   used: 'This code has been used. Ask for a new one.',

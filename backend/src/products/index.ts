@@ -1,2 +1,2 @@
 export { productsApi } from './routes';
-export { saveProducts, type StoredProduct } from './saveProducts';
+export { saveProducts } from './saveProducts';

@@ -1,4 +1,4 @@
-export { isOverdue, overdueClients, overdueSummary, stillOwed, type OverdueClientRow } from './overdue';
+export { isOverdue, overdueSummary, stillOwed } from './overdue';
 export { receivablesApi } from './routes';
 export { savePayments } from './savePayments';
 export { saveReceivables } from './saveReceivables';

@@ -19,7 +19,7 @@ import type { RouteTable } from './define';
 const accountType = z.enum(['bank', 'cash'], 'Use bank or cash');
 const movementKind = z.enum(['income', 'expense'], 'Use income or expense');
 
-export const incomingAccount = z.object({
+const incomingAccount = z.object({
   id: recordId,
   type: accountType,
   name: requiredText(200, 'Give a name'),
@@ -29,7 +29,7 @@ export const incomingAccount = z.object({
 });
 export type IncomingAccount = z.output<typeof incomingAccount>;
 
-export const incomingMovement = z.object({
+const incomingMovement = z.object({
   id: recordId,
   accountId: recordId,
   kind: movementKind,

@@ -7,7 +7,6 @@ const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 
 const membership = company.omit({ id: true }).extend({ companyId: z.string(), role });
-export type Membership = z.infer<typeof membership>;
 
 const refreshToken = z.string('Give the refresh token').max(200);
 

@@ -25,7 +25,7 @@ export const clientDetails = z.object({
   phone: text(50).nullish(),
 });
 
-export const incomingClient = clientDetails.extend({ id: recordId });
+const incomingClient = clientDetails.extend({ id: recordId });
 export type IncomingClient = z.output<typeof incomingClient>;
 
 export const client = z.object({

@@ -4,8 +4,8 @@ import { company } from './companies';
 import type { RouteTable } from './define';
 import { salesSummary, tally } from './sales';
 
-export const MAX_DETAILED_RANGES = 20;
-export const MAX_BRIEF_RANGES = 100;
+const MAX_DETAILED_RANGES = 20;
+const MAX_BRIEF_RANGES = 100;
 
 const periodFigures = salesSummary.extend({
   income: tally,

@@ -53,7 +53,7 @@ export type DraftFields = z.output<typeof draftFields>;
 export const draftType = z.enum(['quote', 'delivery'], 'Use quote or delivery');
 export type DraftType = z.infer<typeof draftType>;
 
-export const incomingInvoice = z.object({
+const incomingInvoice = z.object({
   id: recordId,
   number: requiredText(200, 'Give a number'),
   clientId: recordId,
@@ -69,7 +69,7 @@ export type IncomingInvoice = z.output<typeof incomingInvoice>;
 
 const documentType = z.enum(DOCUMENT_TYPES, 'Use quote, delivery or invoice');
 
-export const documentSummary = z.object({
+const documentSummary = z.object({
   id: z.string(),
   type: documentType,
   number: z.string(),
@@ -83,7 +83,7 @@ export const documentSummary = z.object({
 });
 export type DocumentSummary = z.infer<typeof documentSummary>;
 
-export const documentDetail = documentSummary.extend({
+const documentDetail = documentSummary.extend({
   lines: z.array(
     z.object({
       productId: z.string().nullable(),

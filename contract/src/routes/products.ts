@@ -26,7 +26,7 @@ export const productFields = z.object({
 });
 export type ProductFields = z.infer<typeof productFields>;
 
-export const incomingProduct = productFields
+const incomingProduct = productFields
   .partial({ sku: true, category: true, stock: true, minStock: true })
   .extend({ id: recordId });
 export type IncomingProduct = z.output<typeof incomingProduct>;

@@ -18,7 +18,7 @@ import { fileFormat, localeTag } from '../fileFields';
 import { client } from './clients';
 import type { RouteTable } from './define';
 
-export const incomingReceivable = z.object({
+const incomingReceivable = z.object({
   id: recordId,
   clientId: recordId,
   documentId: recordId.nullish().describe('Its number is shown once that document has been sent'),
@@ -30,7 +30,7 @@ export const incomingReceivable = z.object({
 });
 export type IncomingReceivable = z.output<typeof incomingReceivable>;
 
-export const incomingPayment = z.object({
+const incomingPayment = z.object({
   id: recordId,
   receivableId: recordId,
   amount: nonNegativeDecimal,

@@ -33,7 +33,7 @@ export const reportRequest = z
   });
 export type ReportRequest = z.infer<typeof reportRequest>;
 
-export const reportJob = z.object({
+const reportJob = z.object({
   id: z.string(),
   type: reportType,
   from: dateOut,

@@ -13,11 +13,11 @@ import {
 import { byPaymentMethod, PAYMENT_METHODS } from '../paymentMethods';
 import type { RouteTable } from './define';
 
-export const MAX_SALE_LINES = 500;
+const MAX_SALE_LINES = 500;
 
 export const paymentMethod = z.enum(PAYMENT_METHODS, 'Use cash, card, transfer or other');
 
-export const incomingSale = z.object({
+const incomingSale = z.object({
   id: recordId,
   paidAt: instant,
   total: decimal.describe('Negative for a refund'),
