@@ -1,7 +1,7 @@
 import type { IncomingAccount } from '@sales-dashboard/contract/routes/accounts';
-import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { storedAmount } from '../checks';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import { sortKey } from '../db/sortKey';
 import type { CompanyWrite } from '../ledger/companyWrite';
 
 type AccountDetails = Omit<Stored<'accounts'>, 'moved'>;
@@ -19,7 +19,7 @@ export function saveAccounts(
         openingBalance === undefined
           ? (stored?.opening_balance ?? 0)
           : storedAmount(openingBalance, write.company.scale, `accounts.${index}.openingBalance`),
-      search: foldForSearch(name),
+      search: sortKey(name),
     };
     // `moved` is left as it is: that sum can outgrow a number, so it must not be read and written back.
     return details as Stored<'accounts'>;

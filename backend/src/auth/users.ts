@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@sales-dashboard/contract/fields';
-import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import type { Selectable } from 'kysely';
 import type { Trx } from '../db/database';
+import { sortKey } from '../db/sortKey';
 import type { Tables } from '../db/tables';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { endOtherSessions } from './sessions';
@@ -10,7 +10,7 @@ import { endOtherSessions } from './sessions';
 export const NO_INVITATION = { invitation_hash: null, invitation_expires_at: null };
 
 export function namedAs(displayName: string): { display_name: string; search: string } {
-  return { display_name: displayName, search: foldForSearch(displayName) };
+  return { display_name: displayName, search: sortKey(displayName) };
 }
 
 /** The account with this email, made with no password if there is none, and locked until the commit. */

@@ -2,6 +2,7 @@ import type { IncomingClient } from '@sales-dashboard/contract/routes/clients';
 import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { givenOrKept } from '../db/givenOrKept';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import { sortKey } from '../db/sortKey';
 import type { CompanyWrite } from '../ledger/companyWrite';
 
 export function saveClients(
@@ -20,7 +21,7 @@ export function saveClients(
       id: client.id,
       name: client.name,
       ...contact,
-      search: foldForSearch(client.name),
+      search: sortKey(client.name),
       contact_search: foldForSearch(searchable.join(' ')),
     };
   });

@@ -6,9 +6,10 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Queries } from '../db/database';
 import { holdsText } from '../db/expressions';
 import { alphabetical, readPage, type Page } from '../db/paging';
+import { sortKey } from '../db/sortKey';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { notFound } from '../refusal';
-import { searchKey, type StoredProduct } from './saveProducts';
+import type { StoredProduct } from './saveProducts';
 
 const STOCK_TESTS: Record<StockFilter, RawBuilder<SqlBool>> = {
   in: sql`stock > 0`,
@@ -51,7 +52,7 @@ export async function listProducts(
 ): Promise<Page<Product>> {
   let query = db.selectFrom('products').selectAll().where('company_id', '=', company.id);
   if (search) query = query.where(holdsText('search', search));
-  if (category) query = query.where('category_key', '=', searchKey(category));
+  if (category) query = query.where('category_key', '=', sortKey(category));
   if (stock) query = query.where(STOCK_TESTS[stock]);
 
   const { items, nextCursor } = await readPage(query, alphabetical('products'), cursor);

@@ -1,9 +1,9 @@
 import { QUANTITY_SCALE } from '@sales-dashboard/contract/money';
 import type { IncomingProduct } from '@sales-dashboard/contract/routes/products';
-import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { storedAmount } from '../checks';
 import { inChunks } from '../db/expressions';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
+import { sortKey } from '../db/sortKey';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { noteLowStock } from '../notifications';
 import { invalid } from '../refusal';
@@ -12,13 +12,6 @@ export type StoredProduct = Stored<'products'>;
 
 /** Names a field of the product at this position, as the caller sent it. */
 type FieldPath = (index: number, field: string) => string;
-
-/** Folding can lengthen text, and the result must fit in an index and in a page's cursor. */
-const MAX_KEY_LENGTH = 320;
-
-export function searchKey(text: string): string {
-  return [...foldForSearch(text)].slice(0, MAX_KEY_LENGTH).join('');
-}
 
 // Going through upper case also matches letters with two lower-case forms, such as σ and ς.
 function skuKey(sku: string): string {
@@ -68,9 +61,9 @@ export async function saveProducts(
       price: storedAmount(product.price, write.company.scale, pathOf(index, 'price')),
       stock: quantityOf('stock', stored?.stock),
       min_stock: quantityOf('minStock', stored?.min_stock),
-      search: searchKey(`${name} ${sku}`),
+      search: sortKey(`${name} ${sku}`),
       sku_key: skuKey(sku),
-      category_key: searchKey(category),
+      category_key: sortKey(category),
     };
   });
 
