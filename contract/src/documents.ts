@@ -8,7 +8,7 @@ import {
   type Denomination,
   type Minor,
 } from './money';
-import { moneyFormat } from './moneyFormat';
+import { smallestCoinOf } from './moneyFormat';
 
 export const DOCUMENT_TYPES = ['quote', 'delivery', 'invoice'] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
@@ -63,8 +63,7 @@ export function priceDocument<Line extends LineTerms>(
   terms: readonly Line[],
   denomination: Denomination,
 ): PricedDocument<Line> {
-  // Yen are stored with two decimals, but nobody can be charged a fraction of one.
-  const smallestCoin = powerOfTen(denomination.scale - moneyFormat(denomination, 'en').digits);
+  const smallestCoin = smallestCoinOf(denomination);
   const rounded = (value: bigint, extraDecimals: number): Minor =>
     divideRounded(value, powerOfTen(extraDecimals) * smallestCoin) * smallestCoin;
 

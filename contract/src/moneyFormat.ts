@@ -33,3 +33,8 @@ export function moneyFormat({ currency, scale }: Denomination, locale: string): 
     average: (total, count) => (count === 0 ? NO_VALUE : quotient(total, BigInt(count))),
   };
 }
+
+/** In minor units. Yen are stored with two decimals, but nobody can be charged a fraction of one. */
+export function smallestCoinOf(denomination: Denomination): Minor {
+  return powerOfTen(denomination.scale - moneyFormat(denomination, 'en').digits);
+}

@@ -258,3 +258,14 @@ test("in any zone and range, the rows are that range's sales and add up to the r
   });
   await fc.assert(property, { seed: 9, numRuns: 12 });
 });
+
+test('the average ticket in yen is rounded once, as on the Dashboard', async () => {
+  const company = await server.addCompany({ currency: 'JPY' });
+  // 10,150 ÷ 101 = 100.495…, which would become 101 by way of 100.50.
+  const sales = Array.from({ length: 101 }, (_, index) =>
+    sale(`s${index}`, '02-28T10:00:00', index === 0 ? '150' : '100'),
+  );
+  await company.till.call('POST /sales', { body: { sales } });
+  const pages = await readPdf(await write(company, 'sales', { format: 'pdf' }));
+  expect(pages.join(' ')).toMatch(/Average ticket\s+¥100\b/);
+});

@@ -1,4 +1,5 @@
-import { divideRounded } from '@sales-dashboard/contract/money';
+import { divideRounded, type Denomination } from '@sales-dashboard/contract/money';
+import { smallestCoinOf } from '@sales-dashboard/contract/moneyFormat';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
 import { nameOf } from '../../db/nameOf';
 import type { Fact } from '../../files/table';
@@ -9,17 +10,16 @@ import type { ReportKind } from '../scope';
 
 const REFUNDS = PAYMENT_METHODS.map((method) => `${method}_refund` as const);
 
-function totalsOf(sums: Sums): Fact[] {
+function totalsOf(sums: Sums, company: Denomination): Fact[] {
   const { count, total } = receivedIn(sums);
+  // Rounded once, straight to what the currency shows, as on the Dashboard.
+  const coin = smallestCoinOf(company);
+  const average = count === 0 ? null : divideRounded(total, BigInt(count) * coin) * coin;
   return [
     { title: 'Sales', kind: 'count', value: count },
     { title: 'Refunds', kind: 'count', value: takingsIn(sums, ...REFUNDS).count },
     { title: 'Voided, not listed', kind: 'count', value: takingsIn(sums, 'voided').count },
-    {
-      title: 'Average ticket',
-      kind: 'amount',
-      value: count === 0 ? null : divideRounded(total, BigInt(count)),
-    },
+    { title: 'Average ticket', kind: 'amount', value: average },
     ...PAYMENT_METHODS.map((method): Fact => ({
       title: PAYMENT_METHOD_NAMES[method],
       kind: 'amount',
@@ -61,7 +61,7 @@ export const sales: ReportKind = {
         PAYMENT_METHOD_NAMES[sale.payment_method],
         sale.total,
       ]),
-      totals: () => totalsOf(sums),
+      totals: () => totalsOf(sums, scope.company),
       notes: ['A negative total is a refund. It lowers the total received and is not counted as a sale.'],
     };
   },
