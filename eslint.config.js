@@ -81,7 +81,19 @@ export default defineConfig([
     files: ['frontend/{app,src}/**'],
     ignores: ['frontend/src/storage/**', ...TESTS],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ group: DEVICE_STORAGE, message: STORAGE_MESSAGE }] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: DEVICE_STORAGE, message: STORAGE_MESSAGE }],
+          paths: [
+            {
+              name: 'expo-router',
+              importNames: ['useLocalSearchParams', 'useGlobalSearchParams'],
+              message: 'It decodes ids twice. Use lib/screenParams.',
+            },
+          ],
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['localStorage', 'sessionStorage', 'indexedDB', 'caches'].map((name) => ({

@@ -3,7 +3,7 @@ import {
   PAYMENT_METHODS,
   type PaymentMethod,
 } from '@sales-dashboard/contract/paymentMethods';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRead } from '@/api/hooks';
 import { usePages } from '@/api/usePages';
 import { ChipRow, type Choice } from '@/components/ChipRow';
@@ -12,7 +12,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useFormats } from '@/format/useFormats';
-import { useDebounced } from '@/lib/useDebounced';
+import { useSearch } from '@/lib/useSearch';
 import { HISTORY_IDS } from '@/testIds/history';
 import { DateFilter } from './DateFilter';
 import { HistoryRow } from './HistoryRow';
@@ -46,8 +46,7 @@ export function HistoryScreen(): ReactElement {
   const filter = useHistoryFilter();
   const { kind, method, dates, bounds } = filter;
   const formats = useFormats();
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim()) || undefined;
+  const { typed, setTyped, term: search } = useSearch();
 
   const input = { query: { kind, method, search, ...bounds } };
   const options = { keepOffline: !dates && !method && !search };

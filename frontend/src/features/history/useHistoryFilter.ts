@@ -3,9 +3,10 @@ import { calendarDate, EARLIEST_INSTANT, LATEST_INSTANT } from '@sales-dashboard
 import type { PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
 import { historyKind, type HistoryKind } from '@sales-dashboard/contract/routes/history';
 import { paymentMethod } from '@sales-dashboard/contract/routes/sales';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { DateRange } from '@/components/form/DateRangeField';
 import { useDeviceDay } from '@/device/deviceDay';
+import { useScreenParams } from '@/lib/screenParams';
 
 export interface HistoryFilter {
   kind: HistoryKind;
@@ -25,7 +26,7 @@ function boundAt(instant: number): string | undefined {
 
 /** The filter lives in the screen's address, so a reload keeps it. A part that is not valid is ignored. */
 export function useHistoryFilter(): HistoryFilter {
-  const params = useLocalSearchParams();
+  const params = useScreenParams();
   const { zone } = useDeviceDay();
   const kind = historyKind.safeParse(params.kind).data ?? 'sales';
   const from = calendarDate.safeParse(params.from).data;
