@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { signOut } from '@/session/lifecycle';
 import { withApp } from './support/app';
@@ -82,4 +82,17 @@ test('Settings saves the alert amount, and refuses a wrong password without sign
   await press('password-save');
   await screen.findByText('That is not your current password');
   expect(phone.keychain.size).toBe(1);
+});
+
+test('a form whose load fails does not start from what an earlier screen showed', async () => {
+  await signIn('owner@example.com', '/settings');
+  await screen.findByText('Default tax rate');
+  await standIn.setFaults({ route: 'GET /company/settings', status: 500 });
+  await press('company-settings-edit');
+  await screen.findByText('Could not load this');
+  expect(screen.queryByTestId('company-settings-save')).toBeNull();
+
+  await standIn.setFaults();
+  fireEvent.press(within(screen.getByTestId('screen-company-settings-form')).getByText('Retry'));
+  await screen.findByTestId('company-settings-save');
 });

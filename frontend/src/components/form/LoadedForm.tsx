@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LoadFailure, Skeleton, type Loading } from '../Loaded';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
@@ -6,13 +6,15 @@ import { ScrollBody } from '../ScrollBody';
 interface LoadedFormProps<Data> {
   name: string;
   title: string;
-  query: Loading<Data> & { isFetchedAfterMount: boolean };
+  query: Loading<Data>;
   children(data: Data): ReactElement;
 }
 
 /** A form takes its starting values once, so it waits for the server rather than start from the cache. */
 export function LoadedForm<Data>({ name, title, query, children }: LoadedFormProps<Data>): ReactElement {
-  if (query.isFetchedAfterMount && query.data !== undefined) return children(query.data);
+  // Not `isFetchedAfterMount`, which a failed fetch also sets.
+  const [cachedAt] = useState(query.dataUpdatedAt);
+  if (query.dataUpdatedAt !== cachedAt && query.data !== undefined) return children(query.data);
   return (
     <Screen name={name} title={title} exit="close">
       <ScrollBody>
