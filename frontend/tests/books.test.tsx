@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { emailLink, phoneLink } from '@/features/clients/contactLinks';
+import { press, shows, type } from './support/actions';
 import { withApp } from './support/app';
 
 jest.mock('expo-linking', () => ({
@@ -9,8 +10,6 @@ jest.mock('expo-linking', () => ({
 }));
 
 const { standIn, signIn } = withApp();
-const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const send = (kind, record) => standIn.write('empty', `/back-office/${kind}`, { [kind]: [record] });
 
 test('an overdue client leads to their statement, and can be called or emailed', async () => {
@@ -50,6 +49,17 @@ test('a client is added, renamed and deleted', async () => {
   await press('client-delete-confirm');
   await screen.findByTestId('screen-clients');
   await waitFor(() => expect(screen.queryByText(/^Bo/)).toBeNull());
+});
+
+test("editing a client's email keeps a phone number that arrived meanwhile", async () => {
+  await send('clients', { id: 'cy', name: 'Cy', phone: '555 0100' });
+  await signIn('new@example.com', '/client/cy');
+  await press('client-edit');
+  await type('client-email', 'cy@example.com');
+  await send('clients', { id: 'cy', name: 'Cy', phone: '555 0199' });
+  await press('client-save');
+  await screen.findByLabelText('Email cy@example.com');
+  expect(screen.getByLabelText('Call 555 0199')).toBeOnTheScreen();
 });
 
 test('an account leads to its movements, and a movement to its detail', async () => {

@@ -1,10 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press, shows, type } from './support/actions';
 import { withApp } from './support/app';
 
 const { standIn, signIn } = withApp();
-const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
-const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
 
 beforeAll(async () => {
   await standIn.write('harbour', '/back-office/clients', { clients: [{ id: 'birch', name: 'Birch Hotel' }] });

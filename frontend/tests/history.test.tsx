@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { shows } from './support/actions';
 import { withApp } from './support/app';
 
 const { signIn } = withApp();
-const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
 test('a headline opens its history, which filters, searches and opens a sale', async () => {
   await signIn();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { signOut } from '@/session/lifecycle';
+import { press, type } from './support/actions';
 import { withApp } from './support/app';
 import { phone } from './support/phone';
 
@@ -10,8 +11,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const { standIn, signIn } = withApp();
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
-const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
 const askForCode = (company, id) =>
   standIn.write(company, '/back-office/authorizations', { id, reason: 'Void sale 7' });
 

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
 import { ConfirmedButton } from '@/components/ConfirmedButton';
+import { editedValues } from '@/components/form/editedValues';
 import { NumberField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
@@ -38,9 +39,7 @@ function ProductForm({ product }: { product?: Product }): ReactElement {
 
   const save = form.handleSubmit((values) => {
     if (!product) return create.run({ body: { ...values, id } });
-    // Only what was edited, so that a new price does not put back the stock of ten minutes ago.
-    const edited = Object.entries(values).filter(([name]) => dirtyFields[name as keyof ProductFields]);
-    update.run({ params: { id }, body: Object.fromEntries(edited) });
+    update.run({ params: { id }, body: editedValues(values, dirtyFields) });
   });
   const field = (
     name: keyof ProductFields,

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
+import { editedValues } from '@/components/form/editedValues';
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
@@ -25,7 +26,8 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
       phone: client?.phone ?? '',
     },
   });
-  const { control, handleSubmit, formState } = form;
+  const { control, handleSubmit } = form;
+  const { isDirty, dirtyFields } = form.formState;
 
   const outcomes = {
     onFieldErrors: errorsInto(form),
@@ -36,9 +38,10 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
   };
   const add = useWrite('POST /clients', outcomes);
   const change = useWrite('PUT /clients/:id', outcomes);
-  const save = handleSubmit((details) =>
-    client ? change.run({ params: { id }, body: details }) : add.run({ body: { ...details, id } }),
-  );
+  const save = handleSubmit((details) => {
+    if (!client) return add.run({ body: { ...details, id } });
+    change.run({ params: { id }, body: { name: details.name, ...editedValues(details, dirtyFields) } });
+  });
 
   // These are someone else's details, so the browser's own are not offered.
   const shared = { control, autoComplete: 'off', autoCorrect: false } as const;
@@ -46,7 +49,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
     <FormScreen
       name="client-form"
       title={client ? 'Edit client' : 'New client'}
-      dirty={formState.isDirty}
+      dirty={isDirty}
       saving={add.running || change.running}
       finished={finished}
       onSave={() => void save()}

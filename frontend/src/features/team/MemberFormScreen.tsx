@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
+import { editedValues } from '@/components/form/editedValues';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LoadedForm } from '@/components/form/LoadedForm';
@@ -41,9 +42,7 @@ function MemberForm({ member }: { member?: Member }): ReactElement {
   const edit = useWrite('PATCH /team/:id', outcomes);
   const save = handleSubmit((typed) => {
     if (!member) return add.run({ body: typed });
-    // A rename must not undo a change of role that someone else made meanwhile.
-    const body = { displayName: typed.displayName, ...(dirtyFields.role && { role: typed.role }) };
-    edit.run({ params: { id: member.id }, body });
+    edit.run({ params: { id: member.id }, body: editedValues(typed, dirtyFields) });
   });
 
   // A new administrator's page comes next, because their invitation is made there.
