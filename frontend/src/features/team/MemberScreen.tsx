@@ -1,12 +1,12 @@
 import type { Member } from '@sales-dashboard/contract/routes/team';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '@/api/hooks';
 import { useWrite } from '@/api/useWrite';
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { Fact } from '@/components/Facts';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -21,35 +21,37 @@ import { ROLE_NAMES } from './roles';
 
 function ActivationButton({ member: { id, displayName, active } }: { member: Member }): ReactElement {
   const isSelf = useAppState(({ session }) => session?.user.id === id);
-  const [asking, setAsking] = useState(false);
   const change = useWrite('PATCH /team/:id');
   const toggle = (): void => change.run({ params: { id }, body: { active: !active } });
 
-  return (
-    <>
+  if (!active) {
+    return (
       <ActionButton
         needsServer
-        kind={active ? 'danger' : 'other'}
+        kind="other"
         busy={change.running}
-        testID={active ? TEAM_IDS.deactivate : TEAM_IDS.reactivate}
-        onPress={active ? () => setAsking(true) : toggle}
+        testID={TEAM_IDS.reactivate}
+        onPress={toggle}
       >
-        {active ? 'Deactivate' : 'Reactivate'}
+        Reactivate
       </ActionButton>
-      <ConfirmDialog
-        visible={asking && active}
-        title={`Deactivate ${displayName}?`}
-        message={
-          isSelf
-            ? 'You will be signed out, and only another administrator can let you back in.'
-            : 'They lose access to this company at once. Their records stay, and you can reactivate them.'
-        }
-        confirmLabel="Deactivate"
-        confirmTestID={TEAM_IDS.deactivateConfirm}
-        onConfirm={toggle}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    );
+  }
+  return (
+    <ConfirmedButton
+      question={`Deactivate ${displayName}?`}
+      message={
+        isSelf
+          ? 'You will be signed out, and only another administrator can let you back in.'
+          : 'They lose access to this company at once. Their records stay, and you can reactivate them.'
+      }
+      busy={change.running}
+      onConfirm={toggle}
+      testID={TEAM_IDS.deactivate}
+      confirmTestID={TEAM_IDS.deactivateConfirm}
+    >
+      Deactivate
+    </ConfirmedButton>
   );
 }
 
