@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shows } from './support/actions';
 import { openApp, withApp } from './support/app';
 import { phone } from './support/phone';
 
 const { standIn, signIn, submitSignIn } = withApp();
-const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
 test('an administrator signs in, picks a company, reads its figures and signs out', async () => {
   await openApp();

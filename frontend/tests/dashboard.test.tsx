@@ -4,6 +4,7 @@ import { enableAppSwitcherProtectionAsync } from 'expo-screen-capture';
 import { Platform, RefreshControl, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { inForeground } from '@/device/foreground';
+import { shows } from './support/actions';
 import { withApp } from './support/app';
 import { phone } from './support/phone';
 import { ScriptedChannel } from './support/scriptedChannel';
@@ -13,7 +14,6 @@ jest.mock('@/push/serverSentChannel', () => ({ serverSentChannel: () => mockChan
 beforeEach(() => void (mockChannel = new ScriptedChannel()));
 
 const { standIn, signIn } = withApp();
-const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 const reportNetwork = (state) => jest.mocked(NetInfo.addEventListener).mock.calls[0][0](state);
 
 /** The empty company's only sale, changed each time. */
