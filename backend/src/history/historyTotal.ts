@@ -3,7 +3,7 @@ import type { HistoryFilter, HistoryTotal } from '@sales-dashboard/contract/rout
 import type { Listing } from '../db/search/listing';
 import { stretchesOf } from '../db/search/stretches';
 import { emptySums, type Sums } from '../ledger/buckets';
-import { receivedIn, takingsIn, toTally } from '../ledger/figures';
+import { receivedIn, refundsIn, takingsIn, toTally } from '../ledger/figures';
 import { totalsFor } from '../ledger/readTotals';
 import { sumRecordsInto } from '../ledger/sumRecords';
 import { KIND_BUCKETS, listingOf, type HistoryRead } from './listing';
@@ -27,9 +27,6 @@ export async function historyTotal(read: HistoryRead, filter: HistoryFilter): Pr
   const { kind, method } = filter;
   const methods = method ? [method] : PAYMENT_METHODS;
   const counted = kind === 'sales' ? receivedIn(sums, methods) : takingsIn(sums, KIND_BUCKETS[kind]);
-  const refundBuckets = kind === 'sales' ? methods.map((paid) => `${paid}_refund` as const) : [];
-  return {
-    ...toTally(counted, company.scale),
-    refunds: toTally(takingsIn(sums, ...refundBuckets), company.scale),
-  };
+  const refunds = refundsIn(sums, kind === 'sales' ? methods : []);
+  return { ...toTally(counted, company.scale), refunds: toTally(refunds, company.scale) };
 }

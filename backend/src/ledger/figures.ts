@@ -18,7 +18,7 @@ export function takingsIn(sums: Sums, ...buckets: Bucket[]): Takings {
   );
 }
 
-function refundsIn(sums: Sums, methods: readonly PaymentMethod[]): Takings {
+export function refundsIn(sums: Sums, methods: readonly PaymentMethod[] = PAYMENT_METHODS): Takings {
   return takingsIn(sums, ...methods.map((method) => `${method}_refund` as const));
 }
 
@@ -36,7 +36,7 @@ export function salesSummaryOf(sums: Sums, scale: number): SalesSummary {
   return {
     ...toTally(receivedIn(sums), scale),
     methods: byPaymentMethod((method) => toTally(receivedIn(sums, [method]), scale)),
-    refunds: toTally(refundsIn(sums, PAYMENT_METHODS), scale),
+    refunds: toTally(refundsIn(sums), scale),
     voided: toTally(takingsIn(sums, 'voided'), scale),
   };
 }

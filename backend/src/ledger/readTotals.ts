@@ -1,15 +1,8 @@
 import type { Range } from '@sales-dashboard/contract/calendar';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database, Trx } from '../db/database';
+import type { CompanyTransaction } from '../db/database';
 import { integerAt } from '../db/expressions';
 import { addToBucket, emptySums, GRAINS, SOURCES, TOTALS_COLUMNS, type Bucket, type Sums } from './buckets';
-
-/** Where and for whom totals are read. `trx` comes from `database.snapshot`, or from a write. */
-export interface CompanyRead {
-  database: Database;
-  trx: Trx;
-  company: { id: string };
-}
 
 /** Slots of one grain, or raw records where the grain is `RAW`. `from` is after `to` for a step back. */
 interface Step {
@@ -47,7 +40,10 @@ function parseSums(text: string | null, grain: number): Sums | null {
   return sums;
 }
 
-async function measure({ database, trx, company }: CompanyRead, steps: Step[]): Promise<(Sums | null)[]> {
+async function measure(
+  { database, trx, company }: CompanyTransaction,
+  steps: Step[],
+): Promise<(Sums | null)[]> {
   const items = steps.map(({ grain, from, to }) => [grain, Math.min(from, to), Math.max(from, to)]);
   const { rows } = await sql<{ sums: string | null }>`
     select case when ${integerAt(0)} = 0 then (${rawSums(company.id)}) else (
@@ -87,10 +83,10 @@ function minus(left: Sums, right: Sums): Sums {
 
 /**
  * Reads the totals for these ranges in one statement, whose cost does not grow with the number of
- * records. The function returned gives the sums for any of them.
+ * records. The function returned gives the sums for any of them. `trx` is a snapshot or a write.
  */
 export async function readTotals(
-  read: CompanyRead,
+  read: CompanyTransaction,
   ranges: readonly Range[],
 ): Promise<(range: Range) => Sums> {
   const { origin, steps } = routeTo(ranges.flatMap(({ from, to }) => [from, to]));
@@ -110,6 +106,6 @@ export async function readTotals(
   return ({ from, to }) => minus(runningAt(to), runningAt(from));
 }
 
-export async function totalsFor(read: CompanyRead, range: Range): Promise<Sums> {
+export async function totalsFor(read: CompanyTransaction, range: Range): Promise<Sums> {
   return (await readTotals(read, [range]))(range);
 }

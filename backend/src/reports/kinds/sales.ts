@@ -4,11 +4,9 @@ import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract
 import { nameOf } from '../../db/nameOf';
 import type { Fact } from '../../files/table';
 import type { Sums } from '../../ledger/buckets';
-import { receivedIn, takingsIn } from '../../ledger/figures';
+import { receivedIn, refundsIn, takingsIn } from '../../ledger/figures';
 import { inScope, rowsOf, sumsIn } from '../reading';
 import type { ReportKind } from '../scope';
-
-const REFUNDS = PAYMENT_METHODS.map((method) => `${method}_refund` as const);
 
 function totalsOf(sums: Sums, company: Denomination): Fact[] {
   const { count, total } = receivedIn(sums);
@@ -17,7 +15,7 @@ function totalsOf(sums: Sums, company: Denomination): Fact[] {
   const average = count === 0 ? null : divideRounded(total, BigInt(count) * coin) * coin;
   return [
     { title: 'Sales', kind: 'count', value: count },
-    { title: 'Refunds', kind: 'count', value: takingsIn(sums, ...REFUNDS).count },
+    { title: 'Refunds', kind: 'count', value: refundsIn(sums).count },
     { title: 'Voided, not listed', kind: 'count', value: takingsIn(sums, 'voided').count },
     { title: 'Average ticket', kind: 'amount', value: average },
     ...PAYMENT_METHODS.map((method): Fact => ({
@@ -30,7 +28,10 @@ function totalsOf(sums: Sums, company: Denomination): Fact[] {
 }
 
 export const sales: ReportKind = {
-  countRows: async (scope) => takingsIn(await sumsIn(scope, 'sales'), ...PAYMENT_METHODS, ...REFUNDS).count,
+  async countRows(scope) {
+    const sums = await sumsIn(scope, 'sales');
+    return receivedIn(sums).count + refundsIn(sums).count;
+  },
 
   async contents(scope) {
     const sums = await sumsIn(scope, 'sales');
