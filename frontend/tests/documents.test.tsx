@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { press, shows, type } from './support/actions';
 import { withApp } from './support/app';
+import { phone } from './support/phone';
 
 const { standIn, signIn } = withApp();
 
@@ -50,4 +52,23 @@ test('a quote is written, opened and deleted', async () => {
   await press('document-delete');
   await press('document-delete-confirm');
   await screen.findByText('No quotes yet');
+});
+
+test('the pickers leave the catalog and the clients stored for offline use', async () => {
+  const stored = (text) => waitFor(() => expect(phone.storage.get('sales.cache')).toContain(text));
+  await signIn('owner@example.com', '/catalog');
+  await stored('Tea urn');
+  act(() => router.navigate('/clients'));
+  await stored('Birch Hotel');
+
+  act(() => router.dismissTo('/documents'));
+  await press('document-add');
+  await press('document-client');
+  fireEvent.press(await screen.findByText('Birch Hotel'));
+  await press('document-add-product');
+  await press('product-row-urn');
+  await press('document-save');
+  await stored('"type":"quote","number"');
+  for (const list of ['GET /products', 'GET /clients'])
+    expect(phone.storage.get('sales.cache')).toContain(list);
 });

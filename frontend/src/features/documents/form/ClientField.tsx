@@ -23,7 +23,7 @@ function ClientPicker({
       title="Client"
       searchLabel="Search clients"
       search={search}
-      pages={usePages('GET /clients', { query: { search: search.term } })}
+      pages={usePages('GET /clients', { query: { search: search.term } }, { keepOffline: !search.term })}
       renderItem={(client) => (
         <ListRow
           title={client.name}
