@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
-export const DRAIN_MS = 8_000;
+const DRAIN_MS = 8_000;
 const SWEEP_MS = 50;
 
 /**

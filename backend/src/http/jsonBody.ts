@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 
 export const MAX_BODY_BYTES = 8 * 1024 * 1024;
-export const MAX_NESTING = 16;
+const MAX_NESTING = 16;
 
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
 

@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { tooMany } from '../refusal';
 
 /** Requests a minute, in each server process. */
-export const RATE_PER_TOKEN = 300_000;
+const RATE_PER_TOKEN = 300_000;
 export const RATE_PER_ADDRESS = 3_000;
 
 /**

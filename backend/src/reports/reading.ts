@@ -9,7 +9,7 @@ import { sumRecordsInto } from '../ledger/sumRecords';
 import type { JobScope, Scope } from './scope';
 
 const BATCH_ROWS = 1000;
-const STRETCH_MS = 3 * DAY;
+const PART_MS = 3 * DAY;
 
 const TIME_COLUMNS = { sales: 'paid_at', movements: 'moved_at', receivable_payments: 'paid_at' };
 
@@ -25,10 +25,10 @@ export function inScope(
 }
 
 /** The range in parts short enough that reading one holds up nothing else. */
-export function stretchesOf({ from, to }: Range): Range[] {
-  return Array.from({ length: Math.ceil((to - from) / STRETCH_MS) }, (_, index) => ({
-    from: from + index * STRETCH_MS,
-    to: Math.min(to, from + (index + 1) * STRETCH_MS),
+export function partsOf({ from, to }: Range): Range[] {
+  return Array.from({ length: Math.ceil((to - from) / PART_MS) }, (_, index) => ({
+    from: from + index * PART_MS,
+    to: Math.min(to, from + (index + 1) * PART_MS),
   }));
 }
 
@@ -37,7 +37,7 @@ export async function sumsIn(scope: Scope, table: 'sales' | 'movements'): Promis
   if (scope.userId === null) return scope.read((trx) => totalsFor({ ...scope, trx }, scope.range));
 
   const sums = emptySums();
-  for (const range of stretchesOf(scope.range)) {
+  for (const range of partsOf(scope.range)) {
     await scope.read((trx) => sumRecordsInto(sums, trx, table, inScope({ ...scope, range }, table)));
     await breathe();
   }

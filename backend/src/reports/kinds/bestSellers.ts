@@ -4,7 +4,7 @@ import { inChunks } from '../../db/expressions';
 import type { Row } from '../../files/table';
 import { receivedIn } from '../../ledger/figures';
 import { lineAmount } from '../../sales';
-import { inScope, stretchesOf, sumsIn } from '../reading';
+import { inScope, partsOf, sumsIn } from '../reading';
 import type { JobScope, ReportKind } from '../scope';
 
 interface Sold {
@@ -16,14 +16,14 @@ interface Sold {
 /** Equal lines are counted in SQL and multiplied here, where no product of two values can overflow. */
 async function soldIn(scope: JobScope): Promise<Sold[]> {
   const sold = new Map<string, Sold>();
-  const stretches = stretchesOf(scope.range);
+  const parts = partsOf(scope.range);
   // Both forms make the engine start from the sales in the range, and not scan every line ever sold.
   const ofSale = sql`line.company_id = sales.company_id and line.sale_id = sales.id`;
   const lines =
     scope.database.engine === 'sqlite'
       ? sql`cross join sale_lines as line on ${ofSale}`
       : sql`cross join lateral (select * from sale_lines as line where ${ofSale} offset 0) as line`;
-  for (const [index, range] of stretches.entries()) {
+  for (const [index, range] of parts.entries()) {
     // Some tills send a refund's lines with a minus sign and some without.
     const { rows } = await sql<{ product_id: string; qty: number; unit_price: number; times: number }>`
       select line.product_id, line.qty, line.unit_price, sum(case when sales.total >= 0 then 1 when exists (
@@ -41,7 +41,7 @@ async function soldIn(scope: JobScope): Promise<Sold[]> {
       product.amount += lineAmount(qty, unit_price) * BigInt(times);
       sold.set(id, product);
     }
-    scope.progress((index + 1) / stretches.length);
+    scope.progress((index + 1) / parts.length);
   }
   return [...sold.values()];
 }
