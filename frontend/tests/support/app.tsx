@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -7,6 +8,8 @@ import { resetPhone } from './phone';
 import { withStandIn } from './standIn';
 
 configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 30_000) });
+
+const CHART_TIMER_MS = 800;
 
 export async function openApp() {
   await launch();
@@ -23,6 +26,8 @@ export function withApp() {
     await act(() => signOut());
     resetPhone();
   });
+  // A bar chart never clears the timer that it sets on mounting, which throws if the test file has ended.
+  afterAll(() => sleep(CHART_TIMER_MS));
 
   async function submitSignIn(email: string) {
     fireEvent.changeText(await screen.findByTestId('sign-in-email'), email);
