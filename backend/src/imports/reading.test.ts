@@ -37,6 +37,8 @@ describe('ordinary forms give what the clean file gives', () => {
       semicolons: SEMICOLONS,
       tabs: CLEAN.replaceAll(',', '\t'),
       'a BOM and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+      'CR alone': CLEAN.replaceAll('\n', '\r'),
+      'LF, then CRLF': CLEAN.replaceAll('Théâtre\n', 'Théâtre\r\n'),
       'UTF-16': iconv.encode(CLEAN, 'utf-16le', { addBOM: true }),
       'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
       'a title and empty rows': `Sales report\nMarch 2025\n\n${CLEAN.replace('\n', '\n,,,\n\n')}`,
@@ -247,6 +249,10 @@ describe('what cannot be read is named', () => {
   ])('file %#', async (file, options, cause) =>
     expect((await check(file, options)).message).toContain(cause),
   );
+
+  test('rows that LF joins in a CRLF file are refused, not lost', async () => {
+    expect((await check('date,total\r\n2025-03-01,1\n2025-03-02,2\n')).first).toMatchObject([{ line: 2 }]);
+  });
 
   test('a workbook whose dates were half converted', async () => {
     const rows = [
