@@ -11,7 +11,7 @@ import { findHeader } from './columns/header';
 import { describeColumns, planColumns, type Plan } from './columns/plan';
 import { Matcher } from './matching';
 import { settleConventions } from './reading/conventions';
-import { SaleNames } from './reading/fileSales';
+import { SaleNames, type FileSale } from './reading/fileSales';
 import { Findings } from './reading/findings';
 import { readSales } from './reading/readSales';
 import type { ReadingRules } from './reading/rowReader';
@@ -65,7 +65,8 @@ async function checkRows(job: FileJob, rules: ReadingRules, keep: Keep | undefin
 
   for await (const { sales, progress } of readSales(rules, findings)) {
     job.signal?.throwIfAborted();
-    const records = sales.flatMap((sale) => names.recordsOf(sale));
+    const records: FileSale[] = [];
+    for (const sale of sales) records.push(...names.recordsOf(sale));
     for (const chunk of inChunks(findings.badRowCount > 0 ? [] : records, MATCHED_AT_ONCE)) {
       await setImmediate();
       // The refund of a cancelled order matters only if an earlier export brought it in.
@@ -76,7 +77,7 @@ async function checkRows(job: FileJob, rules: ReadingRules, keep: Keep | undefin
         askIfIdIsReused(match, rules);
         summing.add(match);
       }
-      await keep?.(matches.flatMap(({ write }) => write ?? []));
+      await keep?.(matches.map(({ write }) => write).filter((write) => write !== undefined));
     }
     job.onProgress?.(progress);
   }

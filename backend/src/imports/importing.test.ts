@@ -80,6 +80,13 @@ test.each([
   },
 );
 
+test('an update by id keeps what its file has no column for', async () => {
+  const shop = await Shop.open(server);
+  await shop.import('id,date,total,method,receipt,store\nx,2025-03-01,1,card,R7,Pier');
+  await shop.import('id,date,total\nx,2025-03-01,3');
+  expect(await shop.sales()).toEqual(['2025-03-01T00:00 300 card R7 Pier']);
+});
+
 test("undo removes what an import added, and leaves what it matched, a till's sale included", async () => {
   const shop = await Shop.open(server);
   const sale = { id: 'till-1', paidAt: '2025-03-01T10:00:00Z', total: '4', paymentMethod: 'card' } as const;

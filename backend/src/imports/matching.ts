@@ -115,8 +115,24 @@ export class Matcher {
     return this.database.query.selectFrom('sales').selectAll().where(condition).execute();
   }
 
+  /** Most files cover a period that is new, where one look saves a look for each sale. */
+  private async anyStoredAmid(sales: readonly FileSale[]): Promise<boolean> {
+    if (sales.length === 0) return false;
+    const times = sales.map(({ paidAt }) => paidAt);
+    const first = await this.database.query
+      .selectFrom('sales')
+      .select('paid_at')
+      .where('company_id', '=', this.company.id)
+      .where('paid_at', '>=', Math.min(...times))
+      .orderBy('paid_at')
+      .limit(1)
+      .executeTakeFirst();
+    return first !== undefined && first.paid_at <= Math.max(...times);
+  }
+
   /** The stored sales that have the time and total of one of these, keyed by both. */
   private async alike(sales: readonly FileSale[]): Promise<Map<string, StoredSale[]>> {
+    if (!(await this.anyStoredAmid(sales))) return new Map();
     const items = (values: number[]): RawBuilder<unknown> =>
       sql`${integerAt(0)} from ${this.database.jsonRows(Array.from(new Set(values), (value) => [value]))} as item`;
     const times = items(sales.map(({ paidAt }) => paidAt));

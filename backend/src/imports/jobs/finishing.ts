@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import { writeCompany } from '../../ledger/companyWrite';
 import type { ImportRow } from './pastImports';
 import { takeStep } from './steps';
+import { unflushed } from './unflushed';
 
 const UNFINISHED: ImportRow['status'][] = ['applying', 'undoing', 'dropping'];
 /** SQLite has no queue for its write lock. Other writers get it only by finding it free. */
@@ -23,7 +24,9 @@ export async function finishImport(
 ): Promise<ImportRow | undefined> {
   for (;;) {
     signal?.throwIfAborted();
-    const row = await writeCompany(database, company_id, (write) => takeStep(write, id));
+    const row = await unflushed(database, (held) =>
+      writeCompany(held, company_id, (write) => takeStep(write, id)),
+    );
     if (!row || !UNFINISHED.includes(row.status)) return row;
     onStep?.(row);
     if (database.engine === 'sqlite') await setTimeout(GAP_MS);

@@ -8,10 +8,12 @@ import { checkFile, type FileJob } from '../checkFile';
 import { shown } from '../stops';
 import type { ImportRow } from './pastImports';
 import { dropStaged, finishImports } from './finishing';
+import { pack } from './packedSales';
+import { unflushed } from './unflushed';
 
 /** The sales in one transaction. Inside a server every request waits behind it, not only those that write. */
-export const BATCH_SIZES = { command: 1000, server: 400 };
-const BATCHES_SAVED_AT_ONCE = 5;
+export const BATCH_SIZES = { command: 1500, server: 200 };
+const BATCHES_SAVED_AT_ONCE = 2;
 
 /** Keeps the sales of a file in the database, out of every figure, until the whole file has been checked. */
 class Stage {
@@ -58,7 +60,7 @@ class Stage {
 
   private closeBatch(): void {
     const sales = this.waiting.splice(0, this.batchSize);
-    this.unsaved.push(JSON.stringify(sales));
+    this.unsaved.push(pack(sales));
     this.count += sales.length;
   }
 
@@ -83,10 +85,12 @@ class Stage {
     const batches = this.unsaved
       .splice(0)
       .map((sales) => ({ import_seq: seq, position: this.batches++, sales }));
-    await database.query.transaction().execute(async (trx) => {
-      await trx.updateTable('imports').set({ touched_at: now }).where('seq', '=', seq).execute();
-      await trx.insertInto('import_batches').values(batches).execute();
-    });
+    await unflushed(database, ({ query }) =>
+      query.transaction().execute(async (trx) => {
+        await trx.updateTable('imports').set({ touched_at: now }).where('seq', '=', seq).execute();
+        await trx.insertInto('import_batches').values(batches).execute();
+      }),
+    );
   }
 }
 

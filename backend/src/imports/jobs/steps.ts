@@ -1,9 +1,9 @@
-import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import type { Updateable } from 'kysely';
 import { isAmong } from '../../db/expressions';
 import type { Tables } from '../../db/tables';
 import type { CompanyWrite } from '../../ledger/companyWrite';
 import { saleEntry, saveSales } from '../../sales';
+import { unpack } from './packedSales';
 import type { ImportRow } from './pastImports';
 
 const SALES_REMOVED_AT_ONCE = 500;
@@ -37,7 +37,7 @@ async function applyBatch(write: CompanyWrite, row: ImportRow): Promise<Progress
     .executeTakeFirst();
   if (!batch) return { status: 'done' };
 
-  const { outcome } = await saveSales(write, JSON.parse(batch.sales) as IncomingSale[], row.id);
+  const { outcome } = await saveSales(write, unpack(batch.sales), row.id);
   await dropBatches(write, row, 1);
   return { added: row.added + outcome.added, updated: row.updated + outcome.updated };
 }

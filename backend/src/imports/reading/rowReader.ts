@@ -59,7 +59,10 @@ export class RowReader {
     private readonly findings: Findings,
   ) {
     this.fields = rules.plan.fields;
-    this.usedColumns = [...Object.values(this.fields), ...rules.plan.tenders.map(({ column }) => column)];
+    this.usedColumns = [
+      ...Object.values(this.fields),
+      ...rules.plan.tenders.map(({ column }) => column),
+    ].filter((column) => column !== undefined);
     this.amountOf = amountReader(rules.company, rules.choices.decimal);
     this.isOurCurrency = remembering(currencyTest(rules.company.currency));
     this.kinds = new RowKinds(rules.plan, rules.choices, findings);
