@@ -76,6 +76,8 @@ export default defineConfig([
     },
   },
   { files: ['e2e/**', 'backend/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // It imports the built server, which a fresh clone does not have yet.
+  { files: ['bin/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['frontend/tests/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['frontend/{app,src}/**'],
