@@ -24,6 +24,7 @@ const setTotal = (total) =>
 
 test('an event, a pull and a return to the foreground each refresh it', async () => {
   await signIn('new@example.com');
+  await waitFor(() => expect(mockChannel.handler).not.toBeNull());
   await setTotal('1');
   mockChannel.emit();
   await shows('headline-total', '$1.00');
