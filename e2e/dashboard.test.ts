@@ -142,6 +142,13 @@ test.describe('with a year of sales', () => {
     await expectTexts(page, { 'chart-year-earlier': '$0.00', 'chart-year-current': '—' });
   });
 
+  test('a year stepped to brings its own months', async ({ page }) => {
+    await page.getByTestId('period-year').click();
+    await page.getByRole('button', { name: 'Previous year' }).click();
+    await expect(page.getByText('2024 against 2023')).toBeVisible();
+    await expectTexts(page, { 'chart-year-earlier': '$0.00', 'chart-year-current': '$700.00' });
+  });
+
   test('bars stand in their own columns', async ({ page }) => {
     const columnsWithBars = (chart: string, columns: number) =>
       page.getByTestId(`${chart}-bars`).evaluate((plot, count) => {
@@ -171,6 +178,16 @@ test.describe('with a year of sales', () => {
       'Cash: $90.00 (100.0%)',
     ]);
   });
+});
+
+test('a comparison with the time before the first sale says so', async ({ page, shop }) => {
+  await sell(shop, { total: '10', paidAt: on('2024-03-01') }, { total: '50', paidAt: on('2025-03-23') });
+  await signIn(page, shop);
+  const note = page.getByText('Your sales start on Mar 1, 2024, so the period compared with is incomplete.');
+  await expectTexts(page, { 'headline-total': '$50.00' });
+  await expect(note).toBeHidden();
+  await page.getByTestId('period-year').click();
+  await expect(note).toBeVisible();
 });
 
 test('a day of refunds that is worse than the one before is red', async ({ page, shop }) => {

@@ -28,6 +28,7 @@ export type SpanReading = Span & Tally;
 export interface DashboardReading extends Pick<DashboardPlan, 'takenAt' | 'today' | 'zone'> {
   company: Company;
   companyOffset: number;
+  firstSaleAt: string | null;
   periods: PeriodReading[];
   days: SpanReading[];
   months: SpanReading[];
@@ -39,15 +40,18 @@ export function isoRange({ from, to }: Range): { from: string; to: string } {
   return { from: toIso(from), to: toIso(to) };
 }
 
+/** These periods and, if one is a year, its months and those of the year before. */
 export function planPeriods(periods: Period[], now: Instant, zone: Zone): DashboardPlan {
+  const today = dateAt(now, zone);
+  const year = periods.find(({ unit }) => unit === 'year')?.firstDate;
   return {
     takenAt: now,
-    today: dateAt(now, zone),
+    today,
     zone: { name: zone.name, offset: zone.offsetAt(now) },
     periods,
     days: [],
-    months: [],
-    monthsLastYear: [],
+    months: year ? monthsOfYear(year, today, zone) : [],
+    monthsLastYear: year ? monthsOfYear(addToDate(year, -1, 'year'), today, zone) : [],
   };
 }
 
@@ -58,12 +62,7 @@ export function planDashboard(now: Instant, zone: Zone): DashboardPlan {
     now,
     zone,
   );
-  return {
-    ...plan,
-    days: recentDays(plan.today, zone),
-    months: monthsOfYear(plan.today, plan.today, zone),
-    monthsLastYear: monthsOfYear(addToDate(plan.today, -1, 'year'), plan.today, zone),
-  };
+  return { ...plan, days: recentDays(plan.today, zone) };
 }
 
 export function requestFor(plan: DashboardPlan): RouteInput<'POST /dashboard'>['body'] {
@@ -91,6 +90,7 @@ export function readingOf(plan: DashboardPlan, reply: RouteReply<'POST /dashboar
     ...plan,
     company: reply.company,
     companyOffset: reply.companyOffset,
+    firstSaleAt: reply.firstSaleAt,
     overdue: reply.overdue,
     periods: plan.periods.map((period) => ({ period, figures: next(detailed), baseline: next(brief) })),
     days: plan.days.map(read),

@@ -5,14 +5,18 @@ import { route, type Api } from '../http/route';
 import { receivedIn, salesSummaryOf, takingsIn, toTally } from '../ledger/figures';
 import { readTotals } from '../ledger/readTotals';
 import { overdueSummary } from '../receivables';
-import { lastSalesBefore } from '../sales';
+import { saleTimesBefore } from '../sales';
+
+function isoOrNull(instant: number | null | undefined): string | null {
+  return typeof instant === 'number' ? toIso(instant) : null;
+}
 
 export function dashboardApi(api: Api): void {
   route(api, 'POST /dashboard', ({ database, company, body: { today, detailed, brief } }) =>
     database.snapshot(async (trx) => {
       const read = { database, trx, company };
       const sumsFor = await readTotals(read, [...detailed, ...brief]);
-      const lastSales = await lastSalesBefore(
+      const saleTimes = await saleTimesBefore(
         read,
         detailed.map(({ to }) => to),
       );
@@ -22,16 +26,14 @@ export function dashboardApi(api: Api): void {
       return {
         company: { id, name, currency, timezone, scale },
         companyOffset: namedZone(timezone).offsetAt(Date.now()),
-        detailed: detailed.map(sumsFor).map((sums, index) => {
-          const lastSaleAt = lastSales[index] ?? null;
-          return {
-            ...salesSummaryOf(sums, scale),
-            income: toTally(takingsIn(sums, 'income'), scale),
-            expenses: toTally(takingsIn(sums, 'expense'), scale),
-            invoices: toTally(takingsIn(sums, 'invoice'), scale),
-            lastSaleAt: lastSaleAt === null ? null : toIso(lastSaleAt),
-          };
-        }),
+        firstSaleAt: isoOrNull(saleTimes[0]?.first),
+        detailed: detailed.map(sumsFor).map((sums, index) => ({
+          ...salesSummaryOf(sums, scale),
+          income: toTally(takingsIn(sums, 'income'), scale),
+          expenses: toTally(takingsIn(sums, 'expense'), scale),
+          invoices: toTally(takingsIn(sums, 'invoice'), scale),
+          lastSaleAt: isoOrNull(saleTimes[index]?.last),
+        })),
         brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
         overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
       };

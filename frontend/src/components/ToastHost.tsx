@@ -6,7 +6,7 @@ import { TOUCH_TARGET } from '@/theme/tokens';
 import { currentToast, dismissToast } from './toast';
 
 const NOTICE_MS = 4000;
-const FAILURE_MS = 10_000;
+const ACTION_MS = 10_000;
 
 export function ToastHost(): ReactElement | null {
   const toast = useObserved(currentToast);
@@ -17,10 +17,8 @@ export function ToastHost(): ReactElement | null {
       visible
       testID={CORE_IDS.toast}
       onDismiss={() => currentToast.get()?.message === toast.message && dismissToast()}
-      duration={toast.retry ? FAILURE_MS : NOTICE_MS}
-      action={
-        toast.retry && { label: 'Retry', onPress: toast.retry, contentStyle: { minHeight: TOUCH_TARGET } }
-      }
+      duration={toast.action ? ACTION_MS : NOTICE_MS}
+      action={toast.action && { ...toast.action, contentStyle: { minHeight: TOUCH_TARGET } }}
     >
       {toast.message}
     </Snackbar>

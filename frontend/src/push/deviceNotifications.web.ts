@@ -1,4 +1,5 @@
 import type { PushEvent } from '@sales-dashboard/contract/protocol';
+import { router } from 'expo-router';
 import { showToast } from '@/components/toast';
 import type { Lease } from '@/storage/writers';
 
@@ -9,7 +10,7 @@ export async function askToNotify(): Promise<boolean> {
 }
 
 export async function showDeviceNotification(lease: Lease, { title }: PushEvent): Promise<void> {
-  if (!lease.aborted) showToast(title);
+  if (!lease.aborted) showToast(title, { label: 'View', onPress: () => router.navigate('/notifications') });
 }
 
 export async function clearDeviceNotifications(): Promise<void> {}

@@ -5,6 +5,7 @@ import { ActionButton } from '../ActionButton';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { goBack, Screen } from '../Screen';
 import { FormBody } from './FormBody';
+import { useBrowserExitGuard } from './useBrowserExitGuard';
 
 interface FormScreenProps {
   name: string;
@@ -38,6 +39,7 @@ export function FormScreen(props: PropsWithChildren<FormScreenProps>): ReactElem
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(dirty && !finished, ({ data }) => setLeaving(data.action));
+  useBrowserExitGuard(dirty && !finished, goBack);
   useEffect(() => {
     if (finished) goBack();
   }, [finished]);

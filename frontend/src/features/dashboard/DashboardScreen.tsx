@@ -23,7 +23,7 @@ import { RecentDays } from './RecentDays';
 import { selectionAround, shownBy, stepped, type Selection } from './selection';
 import { SwipeToStep } from './SwipeToStep';
 import { useShownPeriod } from './useShownPeriod';
-import { baselineText, summaryText, zoneNote } from './wording';
+import { baselineText, startNote, summaryText, zoneNote } from './wording';
 import { YearChart } from './YearChart';
 
 const PERIOD_SHAPE = [260, 240];
@@ -49,7 +49,11 @@ export function DashboardScreen(): ReactElement {
     },
     [today],
   );
-  const note = found && zoneNote(found.reading, zone.offsetAt);
+  const note =
+    found &&
+    [startNote(found.shown.period, found.reading, formats), zoneNote(found.reading, zone.offsetAt)]
+      .filter(Boolean)
+      .join(' ');
 
   return (
     <Screen name="dashboard" query={query}>
@@ -101,7 +105,7 @@ export function DashboardScreen(): ReactElement {
         {belowTheHero && overview ? (
           <>
             <RecentDays reading={overview} onOpen={openDay} />
-            <YearChart reading={overview} />
+            <YearChart reading={unit === 'year' && found ? found.reading : overview} />
           </>
         ) : null}
         {belowTheHero && found ? <IndicatorTiles {...found} dates={dates} /> : null}

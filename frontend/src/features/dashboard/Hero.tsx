@@ -1,4 +1,5 @@
 import type { PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import { NO_VALUE } from '@sales-dashboard/contract/moneyFormat';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -39,7 +40,9 @@ export function Hero({ shown, baseline }: { shown: PeriodReading; baseline: stri
         </Figure>
         <View style={styles.comparison}>
           <ChangeBadge change={change} testID={CORE_IDS.headlineChange(name)} />
-          <AppText face="caption" tone="onAccent" style={styles.earlier}>{`vs ${earlier}`}</AppText>
+          {earlier === NO_VALUE ? null : (
+            <AppText face="caption" tone="onAccent" style={styles.earlier}>{`vs ${earlier}`}</AppText>
+          )}
         </View>
       </Tappable>
     );

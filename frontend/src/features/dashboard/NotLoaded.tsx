@@ -19,7 +19,7 @@ export function NotLoaded({ error, lastKnown, onRetry, onOpen }: NotLoadedProps)
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title="These figures are not on this device"
+      title="This period's details are not on this device"
       hint={error.message}
     >
       <ActionButton

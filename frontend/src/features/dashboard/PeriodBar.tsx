@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { ChipRow, type Choice } from '@/components/ChipRow';
-import { IconButton } from '@/components/Tappable';
+import { IconButton, Tappable } from '@/components/Tappable';
 import { useDeviceDay } from '@/device/deviceDay';
 import { useFormats } from '@/format/useFormats';
 import { CORE_IDS } from '@/testIds/core';
@@ -39,12 +39,15 @@ export function PeriodBar({ selection, dates, onSelect }: PeriodBarProps): React
           </Heading>
           <View style={styles.steps}>
             {typeof selection === 'string' ? null : (
-              <IconButton
-                icon="today-outline"
-                label="Back to now"
-                tone="accent"
+              <Tappable
+                aria-label="Back to now"
                 onPress={() => onSelect(selectionAround(unit, today, today))}
-              />
+                style={styles.now}
+              >
+                <AppText face="strong" tone="accent">
+                  Now
+                </AppText>
+              </Tappable>
             )}
             <IconButton
               icon="chevron-back"
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexGrow: 1, maxWidth: '100%' },
   steps: { flexDirection: 'row', marginRight: -SPACE[2] },
+  now: { justifyContent: 'center', paddingHorizontal: SPACE[2] },
   dates: { marginTop: -SPACE[1] },
 });

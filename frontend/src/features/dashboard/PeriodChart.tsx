@@ -10,6 +10,10 @@ import { useSlices, type Sliced, type Slices } from './queries';
 
 const CHART_SHAPE = [201];
 
+function twoDigits(hour: number): string {
+  return String(hour).padStart(2, '0');
+}
+
 function columnsOf(
   { current, earlier, runningIndex }: Slices,
   { unit, firstDate }: Sliced,
@@ -18,12 +22,12 @@ function columnsOf(
   const earlierFirstDate = addToDate(firstDate, -1, unit);
   const label = (first: CalendarDate, index: number): string =>
     unit === 'day'
-      ? `${date(first, 'short')}, ${String(index).padStart(2, '0')}:00`
+      ? `${date(first, 'short')}, ${twoDigits(index)}–${twoDigits(index + 1)} h`
       : date(addToDate(first, index, 'day'), 'withWeekday');
 
   function tick(index: number): string | null {
     if (unit === 'week') return date(addToDate(firstDate, index, 'day'), 'weekdayShort');
-    if (unit === 'day') return index % 3 === 0 ? String(index).padStart(2, '0') : null;
+    if (unit === 'day') return index % 3 === 0 ? twoDigits(index) : null;
     return index % 5 === 4 || index === 0 ? String(index + 1) : null;
   }
 

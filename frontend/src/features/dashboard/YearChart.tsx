@@ -10,11 +10,11 @@ import { Comparison, type Column } from './charts/Comparison';
 export const YearChart = memo(function YearChart({ reading }: { reading: DashboardReading }): ReactElement {
   const { date } = useFormats();
   const { months, monthsLastYear, today } = reading;
-  const year = Number(today.slice(0, 4));
+  const year = Number(months[0]?.firstDate.slice(0, 4));
   const empty = [...months, ...monthsLastYear].every(({ total }) => Number(total) === 0);
 
   const columns = monthsLastYear.map(({ firstDate, total }, index): Column => {
-    const unfinished = index === months.length - 1;
+    const unfinished = months[index]?.lastDate === today;
     const name = date(addToDate(firstDate, 1, 'year'), 'monthAndYear');
     return {
       tick: date(firstDate, 'monthLetter'),

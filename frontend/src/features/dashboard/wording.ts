@@ -61,6 +61,18 @@ export function baselineText(
     : `vs ${formats.dates(baseline.firstDate, baseline.lastDate)}${until}`;
 }
 
+/** Explains a change that is large only because the books begin within the period compared with. */
+export function startNote(
+  { baseline }: Period,
+  { firstSaleAt }: DashboardReading,
+  formats: Formats,
+): string | null {
+  const firstDate = firstSaleAt && formats.dayOf(firstSaleAt);
+  return firstDate && firstDate > baseline.firstDate && firstDate <= baseline.lastDate
+    ? `Your sales start on ${formats.date(firstDate)}, so the period compared with is incomplete.`
+    : null;
+}
+
 /** Says so where the days counted are not the company's own, or no longer the device's. */
 export function zoneNote(
   { zone, company, companyOffset, takenAt }: DashboardReading,

@@ -30,20 +30,23 @@ interface ComparisonProps {
   testID: string;
 }
 
-function busiest(columns: Column[]): number {
+/** In a running period, the latest column with sales. In a finished one, the busiest. */
+function openingColumn(columns: Column[]): number {
   const totals = columns.map(({ current }) => Number(current.total));
-  return totals.indexOf(Math.max(...totals));
+  const underWay = columns.findIndex(({ unfinished }) => unfinished);
+  if (underWay < 0) return totals.indexOf(Math.max(...totals));
+  const latest = totals
+    .slice(0, underWay + 1)
+    .map(Boolean)
+    .lastIndexOf(true);
+  return latest < 0 ? underWay : latest;
 }
 
 /** A period against an earlier one, with both values of the chosen column as its legend. */
 export function Comparison({ columns, noun, testID }: ComparisonProps): ReactElement {
   const { money } = useFormats();
   const [tapped, setTapped] = useState<number | null>(null);
-  const underWay = columns.findIndex(({ unfinished }) => unfinished);
-  const chosen = Math.max(
-    0,
-    Math.min(tapped ?? (underWay < 0 ? busiest(columns) : underWay), columns.length - 1),
-  );
+  const chosen = Math.max(0, Math.min(tapped ?? openingColumn(columns), columns.length - 1));
   const column = columns[chosen];
 
   const amount = ({ total }: Bar): string => (total === null ? NO_VALUE : money.amount(total));
