@@ -26,6 +26,8 @@ test('an owner goes from an empty Dashboard to their own figures, and undoes it'
   await choose(page, 'Gross');
   await choose(page, 'Decimal comma: 3000');
   await expectTexts(page, { 'import-total': '$4,000.00', 'import-count': '2' });
+  await expect(page.getByRole('button', { name: 'Import 2 sales' })).toBeInViewport();
+  await expect(page.getByText('Refunds, taken off')).toHaveCount(0);
   await page.getByTestId('import-column-paymentMethod').click();
   await expectUsable(page);
   await choose(page, 'How');
@@ -33,9 +35,9 @@ test('an owner goes from an empty Dashboard to their own figures, and undoes it'
   expect((await shop.admin.call('GET /imports')).items).toEqual([]);
 
   await page.getByTestId('import-confirm').click();
-  await expect(page.getByTestId('import-past')).toContainText('2 records added');
+  await expect(page.getByTestId('import-outcome')).toContainText('2 sales imported');
   await expectUsable(page);
-  await choose(page, 'Back');
+  await choose(page, 'See your Dashboard');
   await expectTexts(page, { 'headline-total': '$4,000.00', 'share-card': '75.0%' });
 
   await page.goto('/import');

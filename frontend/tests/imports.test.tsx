@@ -33,11 +33,12 @@ test('a picked file is questioned, imported and undone, and its copy is removed'
   expect(copy.exists).toBe(true);
 
   fireEvent.press(screen.getByTestId('import-confirm'));
-  await screen.findByText('1 record added');
+  await waitFor(() => expect(screen.getByTestId('import-outcome')).toHaveTextContent(/1 sale imported/));
   expect(copy.exists).toBe(false);
   fireEvent.press(screen.getByTestId('import-undo'));
   fireEvent.press(screen.getByTestId('import-undo-confirm'));
   await screen.findByText('Undone');
+  expect(screen.queryByTestId('import-outcome')).toBeNull();
 });
 
 test('a copy that the picker makes after sign-out is removed too', async () => {

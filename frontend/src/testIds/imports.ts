@@ -6,6 +6,7 @@ export const IMPORT_IDS = {
   count: 'import-count',
   confirm: 'import-confirm',
   column: (field: string) => `import-column-${field}`,
+  outcome: 'import-outcome',
   past: 'import-past',
   undo: 'import-undo',
   undoConfirm: 'import-undo-confirm',

@@ -15,11 +15,13 @@ const BAD_ROWS_SHOWN = 10;
 
 interface FindingsProps {
   check: Verdict;
+  /** Shown under the total of a good file. */
+  action: ReactElement;
   onChoose(choice: ImportChoices): void;
 }
 
 /** What the server made of a file. */
-export function Findings({ check, onChoose }: FindingsProps): ReactElement {
+export function Findings({ check, action, onChoose }: FindingsProps): ReactElement {
   const format = useFormats();
   switch (check.verdict) {
     case 'refused':
@@ -58,7 +60,7 @@ export function Findings({ check, onChoose }: FindingsProps): ReactElement {
     case 'good':
       return (
         <>
-          <Summary summary={check.summary} />
+          <Summary summary={check.summary} action={action} />
           <Columns columns={check.columns} onChoose={onChoose} />
         </>
       );

@@ -5,6 +5,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useCompany } from '@/session/hooks';
+import { JustImported } from './JustImported';
 import { NewImport } from './NewImport';
 import { PastImportCard } from './PastImportCard';
 import { useDraft } from './useDraft';
@@ -12,6 +13,7 @@ import { useDraft } from './useDraft';
 export function ImportScreen(): ReactElement {
   const draft = useDraft();
   const pages = usePages('GET /imports', { query: {} }, { keepOffline: true });
+  const accepted = pages.data?.pages[0]?.items.find(({ id }) => id === draft.accepted?.id) ?? draft.accepted;
   return (
     <Screen name="import" title="Import sales" subtitle={useCompany().name} query={pages}>
       {draft.current || draft.busy ? (
@@ -23,6 +25,7 @@ export function ImportScreen(): ReactElement {
           pages={pages}
           header={
             <>
+              {accepted ? <JustImported past={accepted} /> : null}
               <NewImport draft={draft} />
               <Heading>Past imports</Heading>
             </>

@@ -42,13 +42,19 @@ export function NewImport({ draft }: { draft: Draft }): ReactElement {
   return (
     <>
       <AppText face="strong">{file.name}</AppText>
-      <Findings check={check} onChoose={draft.choose} />
-      {toWrite === 0 ? <AppText tone="secondary">Everything in this file is already here.</AppText> : null}
-      {toWrite ? (
-        <ActionButton needsServer testID={IMPORT_IDS.confirm} onPress={draft.confirm}>
-          {`Import ${format.count(toWrite, 'record')}`}
-        </ActionButton>
-      ) : null}
+      <Findings
+        check={check}
+        onChoose={draft.choose}
+        action={
+          toWrite ? (
+            <ActionButton needsServer testID={IMPORT_IDS.confirm} onPress={draft.confirm}>
+              {`Import ${format.count(toWrite, 'sale')}`}
+            </ActionButton>
+          ) : (
+            <AppText tone="secondary">Everything in this file is already here.</AppText>
+          )
+        }
+      />
       {Object.keys(choices).length > 0 ? (
         <ActionButton kind="other" needsServer onPress={draft.restart}>
           Clear my answers

@@ -7,23 +7,18 @@ import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useFormats } from '@/format/useFormats';
 import { IMPORT_IDS } from '@/testIds/imports';
+import { progressOf } from './progress';
 
 export function PastImportCard({ past }: { past: PastImport }): ReactElement {
-  const { id, fileName, createdAt, status, toWrite, added, updated } = past;
+  const { id, fileName, createdAt, status, added, updated } = past;
   const format = useFormats();
   const [asking, setAsking] = useState(false);
   const undo = useWrite('POST /imports/:id/undo');
 
-  const progress = {
-    applying: `Importing: ${format.number(added + updated)} of ${format.number(toWrite)}`,
-    done: `${format.count(added, 'record')} added${updated > 0 ? `, ${format.number(updated)} changed` : ''}`,
-    undoing: 'Undoing…',
-    undone: 'Undone',
-  };
   const kept = updated > 0 ? ' Those that it changed keep their new values.' : '';
   return (
     <Card title={fileName} hint={format.dateTime(createdAt)} testID={IMPORT_IDS.past}>
-      <AppText tone="secondary">{progress[status]}</AppText>
+      <AppText tone="secondary">{progressOf(past, format)}</AppText>
       {status === 'applying' || (status === 'done' && added > 0) ? (
         <ActionButton
           kind="danger"

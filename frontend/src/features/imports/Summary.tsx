@@ -7,12 +7,23 @@ import { Fact, KeyFigure } from '@/components/Facts';
 import { useFormats } from '@/format/useFormats';
 import { IMPORT_IDS } from '@/testIds/imports';
 
-export function Summary({ summary }: { summary: ImportSummary }): ReactElement {
+export function Summary({ summary, action }: { summary: ImportSummary; action: ReactElement }): ReactElement {
   const { dates, figures, outcome, readAs, notes, skipped } = summary;
   const format = useFormats();
   const tally = ({ count, total }: Tally): string | null =>
     count === 0 && Number(total) === 0 ? null : `${format.number(count)} · ${format.money.amount(total)}`;
   const ifAny = (count: number): string | null => (count > 0 ? format.number(count) : null);
+  const others = figures.refunds.count + figures.voided.count > 0 ? ', with refunds and voided' : '';
+  const holdings = [
+    ...PAYMENT_METHODS.map(
+      (method) => [PAYMENT_METHOD_NAMES[method], tally(figures.methods[method])] as const,
+    ),
+    ['Refunds, taken off', tally(figures.refunds)],
+    ['Voided, left out', tally(figures.voided)],
+    [`New sales${others}`, ifAny(outcome.added)],
+    ['Sales to change', ifAny(outcome.updated)],
+    ['Already stored', ifAny(outcome.unchanged)],
+  ] as const;
 
   return (
     <>
@@ -22,16 +33,10 @@ export function Summary({ summary }: { summary: ImportSummary }): ReactElement {
         note={format.dates(dates.first, dates.last)}
         testID={IMPORT_IDS.total}
       />
+      {action}
       <Card title="What it holds">
         <Fact label="Sales" value={format.number(figures.count)} strong testID={IMPORT_IDS.count} />
-        {PAYMENT_METHODS.map((method) => (
-          <Fact key={method} label={PAYMENT_METHOD_NAMES[method]} value={tally(figures.methods[method])} />
-        ))}
-        <Fact label="Refunds, taken off" value={tally(figures.refunds)} />
-        <Fact label="Voided, left out" value={tally(figures.voided)} />
-        <Fact label="New records" value={format.number(outcome.added)} strong />
-        <Fact label="Records to change" value={ifAny(outcome.updated)} />
-        <Fact label="Already stored" value={ifAny(outcome.unchanged)} />
+        {holdings.map(([label, value]) => (value ? <Fact key={label} label={label} value={value} /> : null))}
       </Card>
       <Card title="How it was read">
         {readAs.map(({ what, value }) => (

@@ -1,6 +1,6 @@
 import { MINUTE } from '@sales-dashboard/contract/calendar';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES, withChoice } from '@sales-dashboard/contract/importChoices';
-import type { FileCheck, ImportChoices } from '@sales-dashboard/contract/routes/imports';
+import type { FileCheck, ImportChoices, PastImport } from '@sales-dashboard/contract/routes/imports';
 import type { RouteReply } from '@sales-dashboard/contract/routes/index';
 import { useEffect, useRef, useState } from 'react';
 import { request } from '@/api/client';
@@ -24,6 +24,8 @@ interface Attempt {
 export interface Draft {
   current: (Attempt & { check: Verdict }) | null;
   busy: 'reading' | 'importing' | null;
+  /** The import that was last confirmed here, as it was then. */
+  accepted: PastImport | null;
   pick(): void;
   choose(choice: ImportChoices): void;
   /** Forgets the answers given, and asks again. */
@@ -35,6 +37,7 @@ export interface Draft {
 export function useDraft(): Draft {
   const companyId = useCompany().id;
   const [current, setCurrent] = useState<Draft['current']>(null);
+  const [accepted, setAccepted] = useState<PastImport | null>(null);
   const held = useRef<PickedFile | null>(null);
 
   function hold(file: PickedFile | null): void {
@@ -79,7 +82,8 @@ export function useDraft(): Draft {
   const importing = useAction((attempt: Attempt) => send('POST /imports', attempt), {
     onDone(reply) {
       hold(null);
-      showToast(reply.import ? 'The file was accepted' : 'Nothing in the file was new');
+      setAccepted(reply.import);
+      if (!reply.import) showToast('Nothing in the file was new');
       void refreshCompany(companyId, 'all');
     },
   });
@@ -87,6 +91,7 @@ export function useDraft(): Draft {
   return {
     current,
     busy: importing.running ? 'importing' : checking.running ? 'reading' : null,
+    accepted,
     pick: () => picking.run(undefined),
     choose: (choice) => current && checking.run({ ...current, choices: withChoice(current.choices, choice) }),
     restart: () => current && checking.run({ ...current, choices: {} }),
