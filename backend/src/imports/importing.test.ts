@@ -58,27 +58,29 @@ test.each([
   ['Different sales', '', ['2025-03-01T00:00 100 other', '2025-04-01T00:00 500 other 1']],
   ['Different sales', 'R7', ['2025-03-01T00:00 100 other R7', '2025-04-01T00:00 500 other R7']],
   ['Corrections', '', ['2025-04-01T00:00 500 other']],
-])(
-  'a known id with another time and total writes nothing until asked: %s %s',
-  async (label, receipt, sales) => {
-    const shop = await Shop.open(server);
-    const withId = (row) =>
-      receipt ? file('Id,date,total,receipt', `${row},${receipt}`) : file('Id,date,total', row);
-    const april = withId('1,2025-04-01,5');
-    await shop.import(withId('1,2025-03-01,1'));
-    await expect(shop.import(april)).rejects.toThrow(
-      /Line 2 has the id "1".*1.00 USD at 2025-03-01 00:00.*--map id=.*--known-ids correct/s,
-    );
-    expect(await shop.figures()).toMatchObject({ count: 1, total: '1.00' });
+])('a known id with another time writes nothing until asked: %s %s', async (label, receipt, sales) => {
+  const shop = await Shop.open(server);
+  const withId = (row) =>
+    receipt ? file('Id,date,total,receipt', `${row},${receipt}`) : file('Id,date,total', row);
+  const april = withId('1,2025-04-01,5');
+  await shop.import(withId('1,2025-03-01,1'));
+  await expect(shop.import(april)).rejects.toThrow(
+    /Line 2 has the id "1".*1.00 USD at 2025-03-01 00:00.*--map id=.*--known-ids correct/s,
+  );
+  expect(await shop.figures()).toMatchObject({ count: 1, total: '1.00' });
 
-    const { choice } = (await shop.check(april)).question.answers.find((each) =>
-      each.label.startsWith(label),
-    );
-    await shop.import(april, choice);
-    expect((await shop.import(april, choice)).import).toBeNull();
-    expect(await shop.sales()).toEqual(sales);
-  },
-);
+  const { choice } = (await shop.check(april)).question.answers.find((each) => each.label.startsWith(label));
+  await shop.import(april, choice);
+  expect((await shop.import(april, choice)).import).toBeNull();
+  expect(await shop.sales()).toEqual(sales);
+});
+
+test('a shop with one price is asked too', async () => {
+  const shop = await Shop.open(server);
+  await shop.import('id,date,total\n1,2025-03-01,3');
+  await expect(shop.import('id,date,total\n1,2025-04-01,3')).rejects.toThrow('with another time');
+  expect(await shop.sales()).toEqual(['2025-03-01T00:00 300 other']);
+});
 
 test('an update by id keeps what its file has no column for', async () => {
   const shop = await Shop.open(server);

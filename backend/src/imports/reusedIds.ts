@@ -7,13 +7,12 @@ import { Doubt, shown } from './stops';
 /** Files that each number their rows from 1 would overwrite one another, and undo reverses no update. */
 export function askIfIdIsReused({ sale, stored }: Match, { plan, company, choices }: ReadingRules): void {
   const { id, number } = plan.fields;
-  if (!id || !stored || choices.knownIds) return;
-  if (sale.paidAt === stored.paid_at || Number(sale.total) === stored.total) return;
+  if (!id || !stored || choices.knownIds || sale.paidAt === stored.paid_at) return;
 
   const total = `${toDecimal(stored.total, company.scale)} ${company.currency}`;
   const time = `${toIso(stored.paid_at).slice(0, 16).replace('T', ' ')} UTC`;
   throw new Doubt(
-    `Line ${sale.line} has the id "${shown(sale.id)}" of a stored sale with another time and total ` +
+    `Line ${sale.line} has the id "${shown(sale.id)}" of a stored sale with another time ` +
       `(${total} at ${time}). What are such rows?`,
     [
       [
