@@ -1,6 +1,7 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import type { HistoryFilter, HistoryItem } from '@sales-dashboard/contract/routes/history';
+import { saleReference } from '@sales-dashboard/contract/saleReference';
 import { nameOf } from '../db/nameOf';
 import type { Page } from '../db/paging';
 import type { Listing } from '../db/search/listing';
@@ -22,7 +23,7 @@ const ROW_READERS: Record<Listing['table'], RowReader> = {
     const page = await readListingPage(sales, listing, cursor);
     const items = page.items.map((row) => ({
       ...row,
-      title: row.number ?? row.id,
+      title: row.number ?? saleReference(row.id) ?? (row.amount < 0 ? 'Refund' : 'Sale'),
       sale: { paymentMethod: row.payment_method, status: saleStatus(row.bucket) },
     }));
     return { ...page, items };

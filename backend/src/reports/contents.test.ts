@@ -269,3 +269,15 @@ test('the average ticket in yen is rounded once, as on the Dashboard', async () 
   const pages = await readPdf(await write(company, 'sales', { format: 'pdf' }));
   expect(pages.join(' ')).toMatch(/Average ticket\s+¥100\b/);
 });
+
+test("an id that an import made is not shown as a sale's number, and a till's is", async () => {
+  const company = await server.addCompany();
+  const body = Buffer.from('Date,Total\n2025-02-28 16:00,5.00\n2025-02-28 17:00,-2.00\n');
+  await company.admin.send('POST /imports', { query: { name: 'sales.csv' }, body });
+  await company.till.call('POST /sales', { body: { sales: [sale('till-7', '02-28T12:00:00', '1')] } });
+
+  const titles = async () =>
+    (await company.admin.call('GET /history', { query: { kind: 'sales' } })).items.map(({ title }) => title);
+  await expect.poll(titles, { timeout: 20_000 }).toEqual(['till-7', 'Refund', 'Sale']);
+  expect((await sheet(company, 'sales')).rows.map(([, number]) => number)).toEqual([null, null, 'till-7']);
+});

@@ -1,6 +1,7 @@
 import { divideRounded, type Denomination } from '@sales-dashboard/contract/money';
 import { smallestCoinOf } from '@sales-dashboard/contract/moneyFormat';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
+import { saleReference } from '@sales-dashboard/contract/saleReference';
 import { nameOf } from '../../db/nameOf';
 import type { Fact } from '../../files/table';
 import type { Sums } from '../../ledger/buckets';
@@ -55,7 +56,7 @@ export const sales: ReportKind = {
       ],
       rows: rowsOf(scope, query, (sale) => [
         sale.paid_at,
-        sale.number ?? sale.id,
+        sale.number ?? saleReference(sale.id),
         sale.client ?? sale.client_id,
         scope.userName(sale.user_id),
         sale.location,

@@ -1,5 +1,6 @@
 import { PAYMENT_METHOD_NAMES } from '@sales-dashboard/contract/paymentMethods';
 import type { SaleDetail } from '@sales-dashboard/contract/routes/history';
+import { saleReference } from '@sales-dashboard/contract/saleReference';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/hooks';
@@ -37,7 +38,7 @@ function SaleFacts({ sale }: { sale: SaleDetail }): ReactElement {
         <Fact label="Client" value={client?.name ? null : client?.id} />
         <Fact label="User" value={user?.name ?? user?.id} />
         <Fact label="Location" value={sale.location} />
-        <Fact label="Reference" value={sale.id === sale.number ? null : sale.id} />
+        <Fact label="Reference" value={sale.id === sale.number ? null : saleReference(sale.id)} />
       </Card>
       {client?.name ? (
         <ListRow
