@@ -94,6 +94,14 @@ describe('PDF', () => {
     expect(pages.join('\n').match(/item-\d+/g)).toEqual(names);
   });
 
+  test.each([
+    [1, [1]],
+    [150, [1, 0, 0, 1]],
+  ])('with %i rows the totals are on the first page and the last, once each', async (count, times) => {
+    const pages = await readPdf(await tableBytes(tableOf(Array(count).fill(row('Tea'))), 'pdf'));
+    expect(pages.map((page) => page.split('Received ').length - 1)).toEqual(times);
+  });
+
   test('long text wraps, and a figure is never cut', async () => {
     const words = Array.from({ length: 60 }, (_, index) => `word${index}`);
     const [page] = await readPdf(

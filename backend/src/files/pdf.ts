@@ -25,6 +25,10 @@ function bandOf(paper: Paper, pieces: Piece[], colour?: string): Band {
   return { pieces, colour, height: Math.max(...pieces.map((piece) => paper.heightFor(...piece))) };
 }
 
+function heightOf(bands: readonly Band[]): number {
+  return bands.reduce((sum, { height }) => sum + height, 0);
+}
+
 /** The rows as text, with the width that each column needs. */
 async function measure(
   paper: Paper,
@@ -50,8 +54,12 @@ async function measure(
   return { rows, needed };
 }
 
-/** The bands before and after the rows. */
-function surroundings(paper: Paper, table: Table, across: Slot): { opening: Band[]; closing: Band[] } {
+/** The bands before and after the rows, and the totals as a first page shows them. */
+function surroundings(
+  paper: Paper,
+  table: Table,
+  across: Slot,
+): Record<'opening' | 'summary' | 'closing', Band[]> {
   const print = cellText(table);
   const line = (text: string, face: Face): Band => bandOf(paper, [[print(text), face, across]]);
   const gap: Band = { pieces: [], height: GAP };
@@ -85,6 +93,7 @@ function surroundings(paper: Paper, table: Table, across: Slot): { opening: Band
       ...list(stated(table.facts), 'left'),
       gap,
     ],
+    summary: [...list(stated(table.totals()), 'right'), gap],
     closing: [
       gap,
       ...list(stated(table.totals()), 'right'),
@@ -102,12 +111,13 @@ async function paginate(
   { size, slots }: PageLayout,
   across: Slot,
 ): Promise<Band[][]> {
+  const pageRoom = size[1] - 2 * MARGIN - GAP;
   const pages: Band[][] = [];
   let room = 0;
   function place(bands: Band[], atTop: Band[] = []): void {
-    if (bands.reduce((sum, { height }) => sum + height, 0) > room) {
+    if (heightOf(bands) > room) {
       pages.push([]);
-      room = size[1] - 2 * MARGIN - GAP;
+      room = pageRoom;
       bands = [...atTop, ...bands];
     }
     pages.at(-1)?.push(...bands);
@@ -120,18 +130,22 @@ async function paginate(
       colour,
     );
 
-  const { opening, closing } = surroundings(paper, table, across);
+  const { opening, summary, closing } = surroundings(paper, table, across);
   const header = cells(
     table.columns.map(({ title }) => title),
     'strong',
     BAND_COLOURS.header,
   );
-  for (const band of [...opening, header]) place([band]);
-  if (rows.length === 0) place([bandOf(paper, [['Nothing to list', 'muted', across]])]);
+  const body = rows.length === 0 ? [bandOf(paper, [['Nothing to list', 'muted', across]])] : [];
   for (const [index, texts] of rows.entries()) {
-    place([cells(texts, 'body', index % 2 === 1 ? BAND_COLOURS.stripe : undefined)], [header]);
+    body.push(cells(texts, 'body', index % 2 === 1 ? BAND_COLOURS.stripe : undefined));
     if (index % ROWS_AT_A_TIME === 0) await breathe();
   }
+
+  // Totals that close a later page are also put where the reader starts.
+  const fitsOnePage = heightOf([...opening, header, ...closing]) + heightOf(body) <= pageRoom;
+  for (const band of [...opening, ...(fitsOnePage ? [] : summary), header]) place([band]);
+  for (const band of body) place([band], [header]);
   place(closing);
   return pages;
 }
