@@ -13,3 +13,9 @@ export function namedZone(name: string): Zone {
   if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
   return zone;
 }
+
+/** Whether two names, such as Europe/Kiev and Europe/Kyiv, have always had the same clocks. */
+export function isSameZone(one: string, other: string): boolean {
+  const [first, second] = [one, other].map((name) => moment.tz.zone(name));
+  return `${first?.untils} ${first?.offsets}` === `${second?.untils} ${second?.offsets}`;
+}

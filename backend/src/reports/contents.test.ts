@@ -281,3 +281,11 @@ test("an id that an import made is not shown as a sale's number, and a till's is
   await expect.poll(titles, { timeout: 20_000 }).toEqual(['till-7', 'Refund', 'Sale']);
   expect((await sheet(company, 'sales')).rows.map(([, number]) => number)).toEqual([null, null, 'till-7']);
 });
+
+test.each([
+  ['Europe/Kiev', 'Europe/Kyiv'],
+  ['Europe/Athens', 'Europe/Athens'],
+])('a report for a company in Kyiv, asked for in %s, says %s', async (time_zone, printed) => {
+  const company = await server.addCompany({ timezone: 'Europe/Kyiv' });
+  expect((await sheet(company, 'profit', { time_zone })).summary['Time zone']).toBe(printed);
+});

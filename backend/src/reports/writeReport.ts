@@ -1,4 +1,5 @@
 import type { Writable } from 'node:stream';
+import { isSameZone } from '@sales-dashboard/contract/namedZone';
 import { REPORTS } from '@sales-dashboard/contract/reports';
 import { findCompany } from '../companies';
 import type { Database, Trx } from '../db/database';
@@ -28,12 +29,14 @@ async function userNames(trx: Trx, companyId: string): Promise<JobScope['userNam
 
 function factsOf(scope: JobScope, { type }: Order): Fact[] {
   const { byDate, byUser } = REPORTS[type];
+  const { zone, company } = scope;
   return [
     { title: 'From', kind: 'date', value: byDate ? scope.firstDate : null },
     { title: 'To', kind: 'date', value: byDate ? scope.lastDate : null },
     { title: 'User', value: byUser ? (scope.userName(scope.userId) ?? 'All') : null },
     { title: 'As of', kind: 'dateTime', value: Date.now() },
-    { title: 'Time zone', value: scope.zone.name },
+    // A browser may know the company's zone by an older name.
+    { title: 'Time zone', value: isSameZone(zone.name, company.timezone) ? company.timezone : zone.name },
   ];
 }
 
