@@ -1,3 +1,4 @@
+import type { CalendarDate } from './calendar';
 import {
   divideRounded,
   powerOfTen,
@@ -75,4 +76,12 @@ export function priceDocument<Line extends LineTerms>(
   const subtotal = sum(lines.map(({ net }) => net));
   const tax = sum(lines.map((line) => line.tax));
   return { lines, subtotal, tax, total: subtotal + tax };
+}
+
+/** A document that is due today is not overdue yet. */
+export function isPastDue(
+  { dueDate, owed }: { dueDate: CalendarDate; owed: string },
+  today: CalendarDate,
+): boolean {
+  return Number(owed) > 0 && dueDate < today;
 }

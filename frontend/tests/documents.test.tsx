@@ -71,3 +71,15 @@ test('the pickers leave the catalog and the clients stored for offline use', asy
   for (const list of ['GET /products', 'GET /clients'])
     expect(phone.storage.get('sales.cache')).toContain(list);
 });
+
+test('an invoice that is partly paid says so, and that it is overdue', async () => {
+  const send = (kind, record) => standIn.write('harbour', `/back-office/${kind}`, { [kind]: [record] });
+  const [clientId, at] = ['birch', '2020-01-01T12:00:00Z'];
+  const lines = [{ description: 'Tea', qty: '1', unitPrice: '100', taxRate: '0' }];
+  await send('invoices', { id: 'f', number: 'F-1', clientId, issuedAt: at, lines });
+  await send('receivables', { id: 'r', clientId, documentId: 'f', amount: '100', dueDate: '2020-01-15' });
+  await send('payments', { id: 'p', receivableId: 'r', amount: '40', paidAt: at });
+  await signIn('owner@example.com', '/document/f');
+  await screen.findByText('Jan 15, 2020 (overdue)');
+  expect(screen.getByText('$60.00')).toBeOnTheScreen();
+});

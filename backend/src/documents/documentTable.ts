@@ -1,11 +1,24 @@
-import { documentTitle, STATUS_NAMES } from '@sales-dashboard/contract/documents';
+import { dateAt } from '@sales-dashboard/contract/calendar';
+import { documentTitle, isPastDue, STATUS_NAMES } from '@sales-dashboard/contract/documents';
 import { QUANTITY_SCALE, TAX_RATE_SCALE, toMinor } from '@sales-dashboard/contract/money';
 import { namedZone } from '@sales-dashboard/contract/namedZone';
+import type { Settlement } from '@sales-dashboard/contract/routes/documents';
 import { findClient } from '../clients';
 import type { Trx } from '../db/database';
-import type { Table } from '../files/table';
+import type { Fact, Table } from '../files/table';
 import type { CompanyRow } from '../ledger/companyWrite';
+import { settlementOf } from '../receivables';
 import { loadDocument } from './readDocuments';
+
+function settlementFacts(settlement: Settlement | undefined, company: CompanyRow): Fact[] {
+  if (!settlement) return [];
+  const overdue = isPastDue(settlement, dateAt(Date.now(), namedZone(company.timezone)));
+  return [
+    { title: 'Due', value: `${settlement.dueDate}${overdue ? ' (overdue)' : ''}` },
+    { title: 'Paid', kind: 'amount', value: toMinor(settlement.paid, company.scale) },
+    { title: 'Left to pay', kind: 'amount', value: toMinor(settlement.owed, company.scale) },
+  ];
+}
 
 /** A document as its client receives it. Its date is the company's, whoever shares it from where. */
 export async function documentTable(trx: Trx, company: CompanyRow, id: string): Promise<Table> {
@@ -30,6 +43,7 @@ export async function documentTable(trx: Trx, company: CompanyRow, id: string): 
       { title: 'Date', kind: 'date', value: Date.parse(document.issuedAt) },
       // A draft is shared before it is marked sent, so its client is not told that it is one.
       { title: 'Status', value: document.status === 'cancelled' ? STATUS_NAMES.cancelled : null },
+      ...settlementFacts(await settlementOf(trx, company, document), company),
     ],
     columns: [
       { title: 'Description' },

@@ -266,3 +266,37 @@ test("another company's documents and clients are out of reach", async () => {
   await expect(other.create(draft('b', { clientId: 'own' }))).rejects.toThrow('422');
   expect(await other.list()).toEqual([]);
 });
+
+test('an invoice in instalments shows what is paid, and the earliest date still owed', async () => {
+  const { admin, till } = await shop();
+  const post = (name, ...list) => till.call(`POST /back-office/${name}`, { body: { [name]: list } });
+  const params = { id: 'a' };
+  const pay = (id, amount) =>
+    post('payments', { id, receivableId: id, amount, paidAt: '2025-04-01T00:00:00Z' });
+  const settlement = async () => (await admin.call('GET /documents/:id', { params })).settlement;
+  const printed = async () =>
+    (await readPdf((await admin.send('GET /documents/:id/pdf', { params })).rawPayload))[0];
+  await post('invoices', invoice('a'));
+  expect(await settlement()).toBeUndefined();
+
+  const charge = (id, amount, dueDate, documentId = 'a') => ({
+    id,
+    clientId: 'nunez',
+    documentId,
+    amount,
+    dueDate,
+  });
+  await post(
+    'receivables',
+    charge('1', '50', '2025-04-01'),
+    charge('2', '60', '2025-05-01'),
+    charge('x', '9', '2025-01-01', 'b'),
+  );
+  await pay('1', '50');
+  await pay('2', '15');
+  expect(await settlement()).toEqual({ dueDate: '2025-05-01', paid: '65.00', owed: '45.00' });
+  expect(await printed()).toContain('Due 2025-05-01 (overdue)\nPaid $65.00\nLeft to pay $45.00');
+
+  await pay('2', '60');
+  expect(await printed()).toContain('Due 2025-05-01\nPaid $110.00\nLeft to pay $0.00');
+});

@@ -2,6 +2,7 @@ import { readChanges } from '../db/changeFeed';
 import { sendTable } from '../files/sendFile';
 import { route, type Api } from '../http/route';
 import { writeCompany } from '../ledger/companyWrite';
+import { settlementOf } from '../receivables';
 import { documentTable } from './documentTable';
 import { createDraft, deleteDraft, editDraft, setStatus } from './drafts';
 import { saveInvoices } from './invoices';
@@ -11,7 +12,10 @@ export function documentsApi(api: Api): void {
   route(api, 'GET /documents', listDocuments);
 
   route(api, 'GET /documents/:id', ({ database, company, params }) =>
-    database.snapshot((trx) => loadDocument(trx, company, params.id)),
+    database.snapshot(async (trx) => {
+      const document = await loadDocument(trx, company, params.id);
+      return { ...document, settlement: await settlementOf(trx, company, document) };
+    }),
   );
 
   route(api, 'GET /documents/:id/pdf', async ({ database, company, params, query, reply }) => {

@@ -2,3 +2,4 @@ export { isOverdue, overdueSummary, stillOwed } from './overdue';
 export { receivablesApi } from './routes';
 export { savePayments } from './savePayments';
 export { saveReceivables } from './saveReceivables';
+export { settlementOf } from './settlement';

@@ -5,6 +5,7 @@ import {
   amountOut,
   batchOf,
   batchOutcome,
+  dateOut,
   decimal,
   idParams,
   instant,
@@ -98,13 +99,26 @@ const documentDetail = documentSummary.extend({
 });
 export type DocumentDetail = z.infer<typeof documentDetail>;
 
+const settlement = z.object({
+  dueDate: dateOut.describe('The earliest that is not fully paid, or else the latest'),
+  paid: amountOut,
+  owed: amountOut,
+});
+export type Settlement = z.infer<typeof settlement>;
+
 export const documentRoutes = {
   'GET /documents': {
     summary: "Documents of one type, newest first. The search covers the number and the client's name",
     query: searchQuery.extend({ type: documentType }),
     reply: pageOf(documentSummary),
   },
-  'GET /documents/:id': { summary: 'One document, with its lines', params: idParams, reply: documentDetail },
+  'GET /documents/:id': {
+    summary: 'One document, with its lines',
+    params: idParams,
+    reply: documentDetail.extend({
+      settlement: settlement.optional().describe('Where its client has receivables that name it'),
+    }),
+  },
   'GET /documents/:id/pdf': {
     summary: "The document as a PDF, dated in the company's zone",
     params: idParams,

@@ -1,5 +1,5 @@
 import { DOCUMENT_NAMES, STATUS_NAMES } from '@sales-dashboard/contract/documents';
-import type { DocumentDetail } from '@sales-dashboard/contract/routes/documents';
+import type { RouteReply } from '@sales-dashboard/contract/routes/index';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,9 +15,10 @@ import { useFormats } from '@/format/useFormats';
 import { useRecordId } from '@/lib/screenParams';
 import { DOCUMENT_IDS } from '@/testIds/documents';
 import { DocumentActions } from './DocumentActions';
+import { SettlementCard } from './SettlementCard';
 import { Sums } from './Sums';
 
-function DocumentBody({ document }: { document: DocumentDetail }): ReactElement {
+function DocumentBody({ document }: { document: RouteReply<'GET /documents/:id'> }): ReactElement {
   const { money, number, dateTime } = useFormats();
   return (
     <>
@@ -30,6 +31,7 @@ function DocumentBody({ document }: { document: DocumentDetail }): ReactElement 
         <Fact label="Status" value={STATUS_NAMES[document.status]} testID={DOCUMENT_IDS.status} />
         <Fact label="Date" value={dateTime(document.issuedAt)} />
       </Card>
+      {document.settlement ? <SettlementCard settlement={document.settlement} /> : null}
       <Card title="Lines">
         {document.lines.map(({ description, qty, unitPrice, taxRate, net }, position) => (
           <View key={position}>
