@@ -7,7 +7,6 @@ export const LATEST_INSTANT = Date.UTC(2200, 0, 1);
 // PostgreSQL cannot store a NUL, and half a surrogate pair is not text.
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 const WHOLE_DIGITS = new RegExp(`^-?0*\\d{1,${MAX_WHOLE_DIGITS}}(\\.|$)`);
-const NOT_A_DECIMAL = 'Enter a number, such as "1250.50"';
 
 function storable(base: z.ZodString, maxLength: number): z.ZodString {
   return base
@@ -44,12 +43,18 @@ export const newPassword = z
 export const role = z.enum(['admin', 'staff'], 'Use admin or staff');
 export type Role = z.infer<typeof role>;
 
+/** A plain decimal as text. `example` is what its error suggests. */
+export function decimalSuchAs(example: string): z.ZodString {
+  const error = `Enter a number, such as "${example}"`;
+  return z
+    .string(error)
+    .max(40, { error, abort: true })
+    .regex(DECIMAL_PATTERN, { error, abort: true })
+    .regex(WHOLE_DIGITS, `Use at most ${MAX_WHOLE_DIGITS} digits before the decimal point`);
+}
+
 /** An amount coming in. Its decimals are checked against the company's scale when it is stored. */
-export const decimal = z
-  .string(NOT_A_DECIMAL)
-  .max(40, { error: NOT_A_DECIMAL, abort: true })
-  .regex(DECIMAL_PATTERN, { error: NOT_A_DECIMAL, abort: true })
-  .regex(WHOLE_DIGITS, `Use at most ${MAX_WHOLE_DIGITS} digits before the decimal point`);
+export const decimal = decimalSuchAs('1250.50');
 
 export const nonNegativeDecimal = decimal.refine((value) => Number(value) >= 0, 'Must be 0 or more');
 

@@ -94,6 +94,11 @@ describe('typed amounts', () => {
     ['1,2,3', 'en-US', null],
     ['', 'en-US', null],
     ['12abc', 'en-US', null],
+    ['$12.50', 'en-US', '12.50'],
+    ['-$3', 'en-US', '-3'],
+    ['12,50 €', 'de-DE', '12.50'],
+    ['10%', 'en-US', '10'],
+    ['1$2', 'en-US', null],
   ])('%s in %s is %s', (typed, locale, decimal) => expect(parseTypedAmount(typed, locale)).toBe(decimal));
 
   test('a field reads back what it was filled with', () => {

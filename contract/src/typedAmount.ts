@@ -1,3 +1,6 @@
+/** Digits, with a currency sign or a percent sign allowed at either end. */
+const TYPED = /^([-−]?)[$¢£¥\u20a0-\u20bf%]?([\d.,]*\d[.,]?)[$¢£¥\u20a0-\u20bf%]?$/;
+
 function decimalMarkOf(locale: string): string {
   return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
 }
@@ -12,7 +15,7 @@ export function toTypedAmount(decimal: string, locale: string): string {
  * Some keypads offer only the other decimal mark, so that is accepted wherever it cannot be grouping.
  */
 export function parseTypedAmount(text: string, locale: string): string | null {
-  const [, minus, body] = /^([-−]?)([\d.,]*\d[.,]?)$/.exec(text.replace(/[\s'’]/g, '')) ?? [];
+  const [, minus, body] = TYPED.exec(text.replace(/[\s'’]/g, '')) ?? [];
   if (body === undefined) return null;
 
   const mark = decimalMarkOf(locale);

@@ -83,3 +83,15 @@ test('an invoice that is partly paid says so, and that it is overdue', async () 
   await screen.findByText('Jan 15, 2020 (overdue)');
   expect(screen.getByText('$60.00')).toBeOnTheScreen();
 });
+
+test('a first client is added from the empty picker, and then chosen', async () => {
+  await signIn('new@example.com', '/documents');
+  await press('document-add');
+  await press('document-client');
+  fireEvent.press(await screen.findByText('Add client'));
+  await type('client-name', 'Bo');
+  await press('client-save');
+  await press('document-client');
+  fireEvent.press(await screen.findByText('Bo'));
+  await shows('document-client', /Bo/);
+});

@@ -7,6 +7,7 @@ import {
   batchOutcome,
   dateOut,
   decimal,
+  decimalSuchAs,
   idParams,
   instant,
   instantOut,
@@ -23,7 +24,7 @@ import type { RouteTable } from './define';
 
 export const MAX_DOCUMENT_LINES = 500;
 
-export const taxRate = decimal
+export const taxRate = decimalSuchAs('7.5')
   .refine((value) => decimalsIn(value) <= TAX_RATE_SCALE, tooManyDecimals(TAX_RATE_SCALE))
   .refine((value) => Number(value) >= 0 && Number(value) <= 100, 'Use a rate from 0 to 100');
 

@@ -1,7 +1,9 @@
 import type { Client } from '@sales-dashboard/contract/routes/clients';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { usePages } from '@/api/usePages';
+import { ActionButton } from '@/components/ActionButton';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { ListRow } from '@/components/ListRow';
 import { Picker } from '@/components/Picker';
@@ -18,12 +20,25 @@ function ClientPicker({
   onClose(): void;
 }): ReactElement {
   const search = useSearch();
+  const pages = usePages('GET /clients', { query: { search: search.term } }, { keepOffline: !search.term });
+
+  function addClient(): void {
+    onClose();
+    router.push('/client-form');
+  }
+  const addButton = (
+    <ActionButton kind="other" icon="add" needsServer onPress={addClient}>
+      Add client
+    </ActionButton>
+  );
+
   return (
     <Picker
       title="Client"
       searchLabel="Search clients"
       search={search}
-      pages={usePages('GET /clients', { query: { search: search.term } }, { keepOffline: !search.term })}
+      pages={pages}
+      first={pages.data?.pages[0]?.items.length === 0 ? addButton : undefined}
       renderItem={(client) => (
         <ListRow
           title={client.name}
@@ -31,7 +46,7 @@ function ClientPicker({
           onPress={() => onChoose(client)}
         />
       )}
-      empty={{ icon: 'people-outline', title: 'No clients yet', hint: 'Add one under More, then Clients.' }}
+      empty={{ icon: 'people-outline', title: 'No clients yet', hint: 'Add one, then choose it here.' }}
       onClose={onClose}
     />
   );
