@@ -23,6 +23,7 @@ test('acceptance 10: Copy puts the code on the clipboard, and a toast says so', 
     body: { code },
   });
   await expect(page.getByTestId('notification-row')).toContainText('Used');
+  await expect(page.getByRole('button', { name: 'Copy' })).toHaveCount(0);
 });
 
 test('what arrived while the app was closed is new for one visit', async ({ page, shop }) => {
@@ -51,14 +52,14 @@ test('a large sale fills the open inbox, and opens that sale', async ({ page, sh
   await expect(page).toHaveURL(/\/sale\/big%20one$/);
 });
 
-test('low stock opens the catalog', async ({ page, shop }) => {
+test('low stock opens the product', async ({ page, shop }) => {
   for (const stock of ['9', '2']) {
     const products = [{ id: 'tea', name: 'Tea', price: '1', stock, minStock: '5' }];
     await shop.till.call('POST /back-office/products', { body: { products } });
   }
   await signIn(page, shop, '/notifications');
   await page.getByRole('button', { name: /Low stock: Tea/ }).click();
-  await expect(page.getByTestId('screen-catalog')).toBeVisible();
+  await expect(page.getByTestId('product-name')).toHaveValue('Tea');
 });
 
 test('a count that fails leaves the Dashboard in peace', async ({ page, shop, setFaults }) => {

@@ -37,14 +37,11 @@ export function AuthorizationCode({ code, codeStatus, codeExpiresAt }: Notificat
           {waiting ? `Works once, until ${formats.moment(codeExpiresAt)}` : SPENT[codeStatus]}
         </AppText>
       </View>
-      <ActionButton
-        kind={waiting ? 'main' : 'other'}
-        icon="copy-outline"
-        testID={NOTIFICATION_IDS.copy}
-        onPress={() => copy.run(code)}
-      >
-        Copy
-      </ActionButton>
+      {waiting ? (
+        <ActionButton icon="copy-outline" testID={NOTIFICATION_IDS.copy} onPress={() => copy.run(code)}>
+          Copy
+        </ActionButton>
+      ) : null}
     </View>
   );
 }

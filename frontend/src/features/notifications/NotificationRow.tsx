@@ -26,7 +26,11 @@ const KINDS: Record<NotificationKind, { icon: IconName; open?(id: string | null)
     icon: 'alarm-outline',
     open: (id) => router.push(id ? { pathname: '/client/[id]', params: { id } } : '/receivables'),
   },
-  stock_low: { icon: 'pricetags-outline', open: () => router.dismissTo('/catalog') },
+  stock_low: {
+    icon: 'pricetags-outline',
+    open: (id) =>
+      id ? router.push({ pathname: '/product-form', params: { id } }) : router.dismissTo('/catalog'),
+  },
   other: { icon: 'notifications-outline' },
 };
 
