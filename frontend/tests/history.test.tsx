@@ -8,6 +8,7 @@ test('a headline opens its history, which filters, searches and opens a sale', a
   await signIn();
   fireEvent.press(screen.getByTestId('headline-total'));
   await shows('history-total', '$400.00');
+  expect(screen.getByText('Average ticket $200.00')).toBeOnTheScreen();
   fireEvent.press(screen.getByTestId('history-method-cash'));
   await shows('history-total', '$100.00');
 

@@ -8,8 +8,8 @@ export const ACCOUNT_TYPES: Record<Account['type'], { name: string; icon: IconNa
 };
 
 export const MOVEMENT_KINDS: Record<Movement['kind'], { name: string; icon: IconName; tone: Tone }> = {
-  income: { name: 'Income', icon: 'arrow-down-outline', tone: 'up' },
-  expense: { name: 'Expense', icon: 'arrow-up-outline', tone: 'down' },
+  income: { name: 'Income', icon: 'trending-up-outline', tone: 'up' },
+  expense: { name: 'Expense', icon: 'trending-down-outline', tone: 'down' },
 };
 
 export function balanceTone(balance: string): Tone | undefined {

@@ -39,6 +39,12 @@ export function MatchTotal({ kind, label, total: { data, error } }: MatchTotalPr
       <AppText face="strong" tone="secondary" testID={data && HISTORY_IDS.count}>
         {data ? countsOf(data, noun, formats) : awaited}
       </AppText>
+      {kind === 'sales' ? (
+        <AppText
+          face="strong"
+          tone="secondary"
+        >{`Average ticket ${data ? formats.money.average(data.total, data.count) : NO_VALUE}`}</AppText>
+      ) : null}
       <AppText face="caption" tone="muted" testID={HISTORY_IDS.includes}>
         {includes}
       </AppText>
