@@ -25,5 +25,7 @@ export interface PushEvent {
   code?: string;
 }
 
+export const DATA_CHANGED: PushEvent = { kind: 'data_changed', title: '', body: '' };
+
 /** A quiet stream sends a comment this often, so both ends can tell that it is alive. */
 export const STREAM_HEARTBEAT_MS = 15_000;

@@ -1,12 +1,10 @@
 import { PassThrough } from 'node:stream';
-import { STREAM_HEARTBEAT_MS, type PushEvent } from '@sales-dashboard/contract/protocol';
+import { DATA_CHANGED, STREAM_HEARTBEAT_MS } from '@sales-dashboard/contract/protocol';
 import { administeredCompany } from '../auth';
 import type { Database } from '../db/database';
 import type { Callers } from '../http/route';
 import { eventsBetween } from '../notifications';
 import { notePresence } from '../team';
-
-const DATA_CHANGED: PushEvent = { kind: 'data_changed', title: '', body: '' };
 
 /** iOS holds back the first bytes of a reply until it has enough to guess their type. */
 const OPENING = `:${' '.repeat(1024)}\n\n`;

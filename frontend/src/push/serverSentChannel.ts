@@ -1,4 +1,4 @@
-import { STREAM_HEARTBEAT_MS, type PushEvent } from '@sales-dashboard/contract/protocol';
+import { DATA_CHANGED, STREAM_HEARTBEAT_MS, type PushEvent } from '@sales-dashboard/contract/protocol';
 import { createParser } from 'eventsource-parser';
 import { requestRaw } from '@/api/client';
 import { online } from '@/api/connection';
@@ -10,7 +10,6 @@ import type { PushChannel, PushHandler } from './PushChannel';
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 const SILENCE_MS = 2.5 * STREAM_HEARTBEAT_MS;
-const LOOK_AGAIN: PushEvent = { kind: 'data_changed', title: '', body: '' };
 
 /** Passes on the stream's text until it ends, or has been silent for longer than its heartbeat allows. */
 async function readStream(
@@ -82,7 +81,7 @@ export function serverSentChannel(companyId: string): PushChannel {
       await pause(retryMs * (0.5 + Math.random() / 2), wake.signal);
       stops.forEach((stop) => stop());
       // A refetch shows whether the server is gone, so that the figures are not left looking live.
-      if (reached && !stopped.aborted) handler(LOOK_AGAIN);
+      if (reached && !stopped.aborted) handler(DATA_CHANGED);
     }
   }
 

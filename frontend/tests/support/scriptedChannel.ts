@@ -1,4 +1,4 @@
-import type { PushEvent } from '@sales-dashboard/contract/protocol';
+import { DATA_CHANGED, type PushEvent } from '@sales-dashboard/contract/protocol';
 import type { PushChannel, PushHandler } from '@/push/PushChannel';
 
 /** A PushChannel whose events come from the test. Mock `serverSentChannel` to return it. */
@@ -16,7 +16,7 @@ export class ScriptedChannel implements PushChannel {
   unsubscribe() {
     this.handler = null;
   }
-  emit(event: PushEvent = { kind: 'data_changed', title: '', body: '' }) {
+  emit(event: PushEvent = DATA_CHANGED) {
     this.handler?.(event);
   }
 }
