@@ -1,6 +1,7 @@
 import { COMPANY_HEADER, ROLE_HEADER } from '@sales-dashboard/contract/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Queries } from '../db/database';
+import { PLAN_ONCE } from '../db/readTogether';
 import type { Callers, Session } from '../http/route';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { Refusal } from '../refusal';
@@ -22,6 +23,7 @@ async function sessionFor(query: Queries, accessToken: string): Promise<Session>
     .select(['sessions.id', 'user_id as userId'])
     .where('access_hash', '=', hashSecret(accessToken))
     .where('issued_at', '>', Date.now() - ACCESS_TOKEN_MS)
+    .modifyEnd(PLAN_ONCE)
     .executeTakeFirstOrThrow(sessionEnded);
 }
 
@@ -41,6 +43,7 @@ export async function administeredCompany(
     .where('company_id', '=', companyId)
     .where('active', '=', 1)
     .where('confirmed', '=', 1)
+    .modifyEnd(PLAN_ONCE)
     .executeTakeFirstOrThrow(() => notAdmin());
   if (role !== 'admin') throw notAdmin(role);
   return company;

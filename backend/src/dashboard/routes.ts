@@ -1,47 +1,49 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import { namedZone } from '@sales-dashboard/contract/namedZone';
+import { readOne, readTogether } from '../db/readTogether';
 import { route, type Api } from '../http/route';
 import { receivedIn, salesSummaryOf, takingsIn, toTally } from '../ledger/figures';
-import { readTotals } from '../ledger/readTotals';
+import { totalsReading } from '../ledger/readTotals';
 import { overdueSummary } from '../receivables';
-import { saleTimesBefore } from '../sales';
+import { firstSaleTime, lastSaleTimes } from '../sales';
 
 function isoOrNull(instant: number | null | undefined): string | null {
   return typeof instant === 'number' ? toIso(instant) : null;
 }
 
 export function dashboardApi(api: Api): void {
-  route(api, 'POST /dashboard', ({ database, company, body: { today, detailed, brief } }) =>
-    database.snapshot(async (trx) => {
-      const read = { database, trx, company };
-      const sumsFor = await readTotals(read, [...detailed, ...brief]);
-      const saleTimes = await saleTimesBefore(
-        read,
+  route(api, 'POST /dashboard', async ({ database, company, body: { today, detailed, brief } }) => {
+    const { id, name, currency, timezone, scale } = company;
+    const [sumsFor, firstSale, lastSales, overdue] = await readTogether(database.query, [
+      totalsReading(database, id, [...detailed, ...brief]),
+      firstSaleTime(id),
+      lastSaleTimes(
+        database,
+        id,
         detailed.map(({ to }) => to),
-      );
-      const overdue = await overdueSummary(trx, company.id, today);
-      const { id, name, currency, timezone, scale } = company;
+      ),
+      overdueSummary(id, today),
+    ]);
 
-      return {
-        company: { id, name, currency, timezone, scale },
-        companyOffset: namedZone(timezone).offsetAt(Date.now()),
-        firstSaleAt: isoOrNull(saleTimes[0]?.first),
-        detailed: detailed.map(sumsFor).map((sums, index) => ({
-          ...salesSummaryOf(sums, scale),
-          income: toTally(takingsIn(sums, 'income'), scale),
-          expenses: toTally(takingsIn(sums, 'expense'), scale),
-          invoices: toTally(takingsIn(sums, 'invoice'), scale),
-          lastSaleAt: isoOrNull(saleTimes[index]?.last),
-        })),
-        brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
-        overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
-      };
-    }),
-  );
+    return {
+      company: { id, name, currency, timezone, scale },
+      companyOffset: namedZone(timezone).offsetAt(Date.now()),
+      firstSaleAt: isoOrNull(firstSale),
+      detailed: detailed.map(sumsFor).map((sums, index) => ({
+        ...salesSummaryOf(sums, scale),
+        income: toTally(takingsIn(sums, 'income'), scale),
+        expenses: toTally(takingsIn(sums, 'expense'), scale),
+        invoices: toTally(takingsIn(sums, 'invoice'), scale),
+        lastSaleAt: isoOrNull(lastSales[index]),
+      })),
+      brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
+      overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
+    };
+  });
 
   route(api, 'POST /dashboard/series', async ({ database, company, body: { ranges } }) => {
-    const sumsFor = await database.snapshot((trx) => readTotals({ database, trx, company }, ranges));
+    const sumsFor = await readOne(database.query, totalsReading(database, company.id, ranges));
     return { series: ranges.map((range) => toTally(receivedIn(sumsFor(range)), company.scale)) };
   });
 }

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { ChangeListener, Database } from './database';
+import { PLAN_ONCE_TEXT } from './readTogether';
 import type { Tables } from './tables';
 
 const CHANNEL = 'company_changed';
@@ -45,6 +46,19 @@ async function listen(config: pg.ClientConfig, listener: ChangeListener): Promis
   };
 }
 
+/** Kysely names no statement, and PostgreSQL keeps a plan only for one that is named. */
+function keepPlans(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  const names = new Map<string, string>();
+  Object.assign(client, {
+    query(text: string, values: unknown[]) {
+      if (!text.endsWith(PLAN_ONCE_TEXT)) return query(text, values);
+      if (!names.has(text)) names.set(text, `kept_${names.size}`);
+      return query({ name: names.get(text), text, values });
+    },
+  });
+}
+
 export function connectPostgres(connectionString: string): Database {
   // Times and single amounts fit a number. Sums, which may not, are read as text.
   const types = new pg.TypeOverrides();
@@ -60,7 +74,10 @@ export function connectPostgres(connectionString: string): Database {
 
   const pool = new pg.Pool(config);
   pool.on('error', ignoreDrop);
-  pool.on('connect', (client) => client.on('error', ignoreDrop));
+  pool.on('connect', (client) => {
+    client.on('error', ignoreDrop);
+    keepPlans(client);
+  });
   const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const stops: (() => Promise<void>)[] = [];
 

@@ -1,7 +1,8 @@
 import type { Range } from '@sales-dashboard/contract/calendar';
 import { sql, type RawBuilder } from 'kysely';
-import type { CompanyTransaction } from '../db/database';
+import type { CompanyTransaction, Database } from '../db/database';
 import { integerAt } from '../db/expressions';
+import { readOne, type Reading } from '../db/readTogether';
 import { addToBucket, emptySums, GRAINS, SOURCES, TOTALS_COLUMNS, type Bucket, type Sums } from './buckets';
 
 /** Slots of one grain, or raw records where the grain is `RAW`. `from` is after `to` for a step back. */
@@ -17,19 +18,20 @@ const RAW = 0;
 const SLOT_SUMS = sql.raw(`
   select ${TOTALS_COLUMNS.map((column) => `sum(${column})`).join(` || ',' || `)} from totals`);
 
+const RAW_GROUPS = SOURCES.map(({ table, bucket, at, amount }) => ({
+  select: sql.raw(`select ${bucket} || ',' || count(*) || ',' || sum(${amount}) as sums from ${table}`),
+  within: sql`${sql.raw(at)} >= ${integerAt(1)} and ${sql.raw(at)} < ${integerAt(2)} group by ${sql.raw(bucket)}`,
+}));
+
 function rawSums(companyId: string): RawBuilder<string> {
-  const groups = SOURCES.map(
-    ({ table, bucket, at, amount }) => sql`
-      ${sql.raw(`select ${bucket} || ',' || count(*) || ',' || sum(${amount}) as sums from ${table}`)}
-      where company_id = ${companyId}
-        and ${sql.raw(at)} >= ${integerAt(1)} and ${sql.raw(at)} < ${integerAt(2)}
-      group by ${sql.raw(bucket)}`,
+  const groups = RAW_GROUPS.map(
+    ({ select, within }) => sql`${select} where company_id = ${companyId} and ${within}`,
   );
   return sql`select string_agg(sums, ';') from (${sql.join(groups, sql` union all `)}) as grouped`;
 }
 
-function parseSums(text: string | null, grain: number): Sums | null {
-  if (text === null) return null;
+function parseSums(text: string | undefined, grain: number): Sums | null {
+  if (!text) return null;
   if (grain !== RAW) return text.split(',').map((value) => (value === '0' ? 0n : BigInt(value)));
 
   const sums = emptySums();
@@ -40,18 +42,15 @@ function parseSums(text: string | null, grain: number): Sums | null {
   return sums;
 }
 
-async function measure(
-  { database, trx, company }: CompanyTransaction,
-  steps: Step[],
-): Promise<(Sums | null)[]> {
+/** Each step's sums, in order, separated by "|". */
+function stepSums(database: Database, companyId: string, steps: Step[]): RawBuilder<string | null> {
   const items = steps.map(({ grain, from, to }) => [grain, Math.min(from, to), Math.max(from, to)]);
-  const { rows } = await sql<{ sums: string | null }>`
-    select case when ${integerAt(0)} = 0 then (${rawSums(company.id)}) else (
-      ${SLOT_SUMS} where company_id = ${company.id}
+  return sql`
+    select string_agg(coalesce(case when ${integerAt(0)} = 0 then (${rawSums(companyId)}) else (
+      ${SLOT_SUMS} where company_id = ${companyId}
         and grain = ${integerAt(0)} and slot >= ${integerAt(1)} and slot < ${integerAt(2)}
-    ) end as sums
-    from ${database.jsonRows(items)} as item order by item.key`.execute(trx);
-  return steps.map(({ grain }, index) => parseSums(rows[index]?.sums ?? null, grain));
+    ) end, ''), '|' order by item.key)
+    from ${database.jsonRows(items)} as item`;
 }
 
 /**
@@ -81,29 +80,40 @@ function minus(left: Sums, right: Sums): Sums {
   return left.map((value, position) => value - (right[position] ?? 0n));
 }
 
-/**
- * Reads the totals for these ranges in one statement, whose cost does not grow with the number of
- * records. The function returned gives the sums for any of them. `trx` is a snapshot or a write.
- */
-export async function readTotals(
-  read: CompanyTransaction,
-  ranges: readonly Range[],
-): Promise<(range: Range) => Sums> {
-  const { origin, steps } = routeTo(ranges.flatMap(({ from, to }) => [from, to]));
-  const measured = await measure(read, steps);
+export type SumsFor = (range: Range) => Sums;
 
+function accumulate(origin: number, steps: Step[], measured: string[]): SumsFor {
   const running = new Map([[origin, emptySums()]]);
   function runningAt(point: number): Sums {
     const sums = running.get(point);
     if (!sums) throw new RangeError('Totals were not read for this range');
     return sums;
   }
-  steps.forEach(({ from, to }, index) => {
-    const between = measured[index];
+  steps.forEach(({ grain, from, to }, index) => {
+    const between = parseSums(measured[index], grain);
     running.set(to, between ? (from < to ? plus : minus)(runningAt(from), between) : runningAt(from));
   });
-
   return ({ from, to }) => minus(runningAt(to), runningAt(from));
+}
+
+/** The sums for any of these ranges, at a cost that does not grow with the number of records. */
+export function totalsReading(
+  database: Database,
+  companyId: string,
+  ranges: readonly Range[],
+): Reading<SumsFor> {
+  const { origin, steps } = routeTo(ranges.flatMap(({ from, to }) => [from, to]));
+  return {
+    query: stepSums(database, companyId, steps),
+    parse: (text) => accumulate(origin, steps, text.split('|')),
+  };
+}
+
+export function readTotals(
+  { database, trx, company }: CompanyTransaction,
+  ranges: readonly Range[],
+): Promise<SumsFor> {
+  return readOne(trx, totalsReading(database, company.id, ranges));
 }
 
 export async function totalsFor(read: CompanyTransaction, range: Range): Promise<Sums> {

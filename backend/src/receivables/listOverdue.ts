@@ -5,6 +5,7 @@ import { clientsOf } from '../clients';
 import type { Trx } from '../db/database';
 import { exactSum } from '../db/expressions';
 import { readPage, type PageOrder } from '../db/paging';
+import { readOne } from '../db/readTogether';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { overdueClients, overdueSummary } from './overdue';
 
@@ -31,7 +32,7 @@ export async function listOverdue(
         .as('clientCount'),
     ]);
   const { items, nextCursor } = await readPage(withTotals, LARGEST_FIRST, cursor);
-  const { total, clientCount } = items[0] ?? (await overdueSummary(trx, companyId, today));
+  const { total, clientCount } = items[0] ?? (await readOne(trx, overdueSummary(companyId, today)));
 
   // Looked up for this page alone: a join would name every client before sorting.
   const ids = items.map((row) => row.client_id);

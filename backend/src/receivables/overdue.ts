@@ -2,6 +2,7 @@ import type { CalendarDate } from '@sales-dashboard/contract/calendar';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Queries } from '../db/database';
 import { exactSum } from '../db/expressions';
+import type { Reading } from '../db/readTogether';
 import type { Tables } from '../db/tables';
 
 export const isPending = sql<SqlBool>`receivables.paid < receivables.amount`;
@@ -13,21 +14,19 @@ export function isOverdue(today: CalendarDate): RawBuilder<SqlBool> {
 
 export const stillOwed = sql<number>`receivables.amount - receivables.paid`;
 
-export async function overdueSummary(
-  query: Queries,
+export function overdueSummary(
   companyId: string,
   today: CalendarDate,
-): Promise<{ total: bigint; clientCount: number }> {
-  const { total, clientCount } = await query
-    .selectFrom('receivables')
-    .select(({ fn }) => [
-      exactSum(stillOwed).as('total'),
-      fn.count<number>('client_id').distinct().as('clientCount'),
-    ])
-    .where('company_id', '=', companyId)
-    .where(isOverdue(today))
-    .executeTakeFirstOrThrow();
-  return { total: BigInt(total), clientCount };
+): Reading<{ total: bigint; clientCount: number }> {
+  return {
+    query: sql`
+      select ${exactSum(stillOwed)} || ',' || count(distinct client_id) from receivables
+      where company_id = ${companyId} and ${isOverdue(today)}`,
+    parse(text) {
+      const [total = '', clientCount] = text.split(',');
+      return { total: BigInt(total), clientCount: Number(clientCount) };
+    },
+  };
 }
 
 export interface OverdueClientRow {

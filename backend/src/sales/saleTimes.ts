@@ -1,22 +1,33 @@
 import { sql } from 'kysely';
-import type { CompanyTransaction } from '../db/database';
+import type { Database } from '../db/database';
 import { integerAt } from '../db/expressions';
+import type { Reading } from '../db/readTogether';
 
-export interface SaleTimes {
-  /** The company's earliest sale, the same for every instant. */
-  first: number | null;
-  last: number | null;
+// Voided sales and refunds are passed over.
+const SALE_TIMES = sql.raw('select paid_at from sales where bucket = payment_method and company_id =');
+
+function timeOf(text: string): number | null {
+  return text ? Number(text) : null;
 }
 
-/** For each instant, the time of the latest sale before it. Voided sales and refunds are passed over. */
-export async function saleTimesBefore(
-  { database, trx, company }: CompanyTransaction,
+export function firstSaleTime(companyId: string): Reading<number | null> {
+  return {
+    query: sql`select cast((${SALE_TIMES} ${companyId} order by paid_at limit 1) as text)`,
+    parse: timeOf,
+  };
+}
+
+/** For each instant, the time of the latest sale before it. */
+export function lastSaleTimes(
+  database: Database,
+  companyId: string,
   instants: readonly number[],
-): Promise<SaleTimes[]> {
-  const sales = sql`select paid_at from sales where company_id = ${company.id} and bucket = payment_method`;
-  const { rows } = await sql<SaleTimes>`
-    select (${sales} order by paid_at limit 1) as first,
-      (${sales} and paid_at < ${integerAt(0)} order by paid_at desc limit 1) as last
-    from ${database.jsonRows(instants.map((instant) => [instant]))} as item order by item.key`.execute(trx);
-  return rows;
+): Reading<(number | null)[]> {
+  const latest = sql`${SALE_TIMES} ${companyId} and paid_at < ${integerAt(0)} order by paid_at desc limit 1`;
+  return {
+    query: sql`
+      select string_agg(coalesce(cast((${latest}) as text), ''), ',' order by item.key)
+      from ${database.jsonRows(instants.map((instant) => [instant]))} as item`,
+    parse: (text) => text.split(',').map(timeOf),
+  };
 }

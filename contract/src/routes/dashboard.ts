@@ -26,7 +26,7 @@ export const dashboardRoutes = {
     reply: z.object({
       company,
       companyOffset: z.number().describe("Minutes east of UTC in the company's zone, now"),
-      firstSaleAt: instantOut.nullable().describe('Null with no sales, or no detailed range'),
+      firstSaleAt: instantOut.nullable(),
       detailed: z.array(periodFigures),
       brief: z.array(tally),
       overdue: z.object({ total: amountOut, clientCount: z.int() }),

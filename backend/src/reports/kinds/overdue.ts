@@ -1,4 +1,5 @@
 import { daysBetween } from '@sales-dashboard/contract/calendar';
+import { readOne } from '../../db/readTogether';
 import { nameOf } from '../../db/nameOf';
 import { isOverdue, overdueSummary, stillOwed } from '../../receivables';
 import { countOf, rowsOf } from '../reading';
@@ -12,7 +13,7 @@ export const overdue: ReportKind = {
 
   async contents(scope) {
     const { trx, company, today } = scope;
-    const { total, clientCount } = await overdueSummary(trx, company.id, today);
+    const { total, clientCount } = await readOne(trx, overdueSummary(company.id, today));
     const query = trx
       .selectFrom('receivables')
       .select(['document_id', 'due_date', 'amount', 'paid', stillOwed.as('owed')])
