@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { TEXT_ZOOM } from '@/theme/textSizing';
@@ -20,28 +20,45 @@ interface ChipRowProps<Value> {
   onChoose(value: Value): void;
 }
 
+function PlainChoiceChip<Value>({
+  value,
+  label,
+  testID,
+  selected,
+  onChoose,
+}: Choice<Value> & { selected: boolean; onChoose(value: Value): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Chip
+      testID={testID}
+      selected={selected}
+      {...spokenSelection(label, selected)}
+      showSelectedCheck={false}
+      onPress={() => onChoose(value)}
+      style={[styles.chip, selected && styles.chosenChip]}
+      textStyle={[styles.label, selected && styles.chosenLabel]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+// Paper's chips are slow to render, and a tap changes only two of them.
+const ChoiceChip = memo(PlainChoiceChip) as typeof PlainChoiceChip;
+
 /** One choice out of a few. The chips share the row, and wrap when it is full. */
 export function ChipRow<Value>({ label, choices, chosen, onChoose }: ChipRowProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      {choices.map(({ value, label, testID }) => {
-        const selected = value === chosen;
-        return (
-          <Chip
-            key={String(value)}
-            testID={testID}
-            selected={selected}
-            {...spokenSelection(label, selected)}
-            showSelectedCheck={false}
-            onPress={() => onChoose(value)}
-            style={[styles.chip, selected && styles.chosenChip]}
-            textStyle={[styles.label, selected && styles.chosenLabel]}
-          >
-            {label}
-          </Chip>
-        );
-      })}
+      {choices.map((choice) => (
+        <ChoiceChip
+          key={String(choice.value)}
+          {...choice}
+          selected={choice.value === chosen}
+          onChoose={onChoose}
+        />
+      ))}
     </View>
   );
 }

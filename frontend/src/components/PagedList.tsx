@@ -17,6 +17,9 @@ interface PagedListProps<Item> {
   testID?: string;
 }
 
+/** Each new page renders every mounted row again, and the default keeps 21 screens of them. */
+const SCREENS_MOUNTED = 5;
+
 /** A list that loads its next page as the end comes near. */
 export function PagedList<Item extends { id: string }>({
   pages,
@@ -26,14 +29,14 @@ export function PagedList<Item extends { id: string }>({
   alsoRefresh,
   testID,
 }: PagedListProps<Item>): ReactElement {
-  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = pages;
+  const { data, error, hasNextPage, isFetchNextPageError, fetchNextPage } = pages;
   // A record edited between two pages can come in both. Its latest version is kept.
   const items = useMemo(
     () => [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
     [data],
   );
   const loadMore = (): void => {
-    if (hasNextPage && !pages.isFetchingNextPage) void fetchNextPage({ cancelRefetch: isFetching });
+    if (hasNextPage && !pages.isFetchingNextPage) void fetchNextPage();
   };
 
   return (
@@ -45,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item }) => renderItem(item)}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
+      windowSize={SCREENS_MOUNTED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="none"
       refreshControl={usePullToRefresh(() => Promise.all([pages.refetch(), alsoRefresh?.()]))}

@@ -1,5 +1,13 @@
 import type { CalendarDate } from '@sales-dashboard/contract/calendar';
-import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import type { ScrollView } from 'react-native';
 import { refreshCompany } from '@/api/refresh';
 import { AppText } from '@/components/AppText';
@@ -13,18 +21,15 @@ import { useCompany } from '@/session/hooks';
 import { drawings } from './charts/lazyDrawings';
 import { Freshness } from './Freshness';
 import { Hero } from './Hero';
-import { IndicatorTiles } from './IndicatorTiles';
+import { LowerCards } from './LowerCards';
 import { NoSales } from './NoSales';
 import { NotLoaded } from './NotLoaded';
 import { PaymentSplit } from './PaymentSplit';
 import { PeriodBar } from './PeriodBar';
-import { PeriodChart } from './PeriodChart';
-import { RecentDays } from './RecentDays';
 import { selectionAround, shownBy, stepped, type Selection } from './selection';
 import { SwipeToStep } from './SwipeToStep';
 import { useShownPeriod } from './useShownPeriod';
 import { baselineText, startNote, summaryText, zoneNote } from './wording';
-import { YearChart } from './YearChart';
 
 const PERIOD_SHAPE = [260, 240];
 
@@ -36,8 +41,11 @@ export function DashboardScreen(): ReactElement {
   const [selection, select] = useState<Selection>('today');
   const { unit, firstDate } = shownBy(selection, today);
   const { overview, query, found, dates } = useShownPeriod(selection);
-  // The headlines are painted first, and the cards below them a moment later.
-  const belowTheHero = useDeferredValue(overview !== undefined, false);
+  // At launch and on a tap, what is in view is painted first. Each lower card prints its own dates.
+  const later = useDeferredValue(
+    useMemo(() => overview && { overview, found, dates }, [overview, found, dates]),
+    null,
+  );
   // Fetched while the cards that will hold the charts are being laid out.
   useEffect(() => void drawings.load(), []);
 
@@ -83,32 +91,19 @@ export function DashboardScreen(): ReactElement {
           </AppText>
         ) : null}
 
-        {belowTheHero && found ? (
-          <>
-            <PaymentSplit
-              shown={found.shown}
-              whenEmpty={
-                <NoSales
-                  lastSaleAt={found.shown.figures.lastSaleAt}
-                  companyHasSales={
-                    overview?.periods.some(({ figures }) => figures.lastSaleAt !== null) ?? true
-                  }
-                  onOpen={(date) => select(selectionAround(unit, date, today))}
-                />
-              }
-            />
-            {unit !== 'year' && found.shown.figures.count + found.shown.baseline.count > 0 ? (
-              <PeriodChart key={`${unit} ${firstDate}`} unit={unit} firstDate={firstDate} />
-            ) : null}
-          </>
+        {later && found ? (
+          <PaymentSplit
+            shown={found.shown}
+            whenEmpty={
+              <NoSales
+                lastSaleAt={found.shown.figures.lastSaleAt}
+                companyHasSales={found.reading.firstSaleAt !== null}
+                onOpen={(date) => select(selectionAround(unit, date, today))}
+              />
+            }
+          />
         ) : null}
-        {belowTheHero && overview ? (
-          <>
-            <RecentDays reading={overview} onOpen={openDay} />
-            <YearChart reading={unit === 'year' && found ? found.reading : overview} />
-          </>
-        ) : null}
-        {belowTheHero && found ? <IndicatorTiles {...found} dates={dates} /> : null}
+        {later ? <LowerCards {...later} onOpenDay={openDay} /> : null}
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { addToDate, type CalendarDate } from '@sales-dashboard/contract/calendar';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Loaded';
@@ -50,9 +50,7 @@ function columnsOf(
 export const PeriodChart = memo(function PeriodChart(shown: Sliced): ReactElement {
   const formats = useFormats();
   const { data: stored, error, dataUpdatedAt, isFetchedAfterMount } = useSlices(shown);
-  // Drawn after the figures, so that a tap on a chip does not wait for it.
-  const drawing = useDeferredValue(true, false);
-  const data = drawing && stored?.firstDate === shown.firstDate ? stored : undefined;
+  const data = stored?.firstDate === shown.firstDate ? stored : undefined;
   const noun = shown.unit === 'day' ? 'hour' : 'day';
   // It is a request of its own, so it can be older than the figures above it.
   const dated = data && (error || !isFetchedAfterMount) ? `, as of ${formats.moment(dataUpdatedAt)}` : '';

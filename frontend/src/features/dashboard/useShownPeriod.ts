@@ -1,5 +1,6 @@
 import { addToDate } from '@sales-dashboard/contract/calendar';
 import type { DashboardReading, PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
+import { useMemo } from 'react';
 import type { Loading } from '@/components/Loaded';
 import { useDeviceDay } from '@/device/deviceDay';
 import { useFormats } from '@/format/useFormats';
@@ -28,7 +29,7 @@ export function useShownPeriod(selection: Selection): ShownPeriod {
   // Offline after midnight, a day that is no longer a chip can still be in the last overview.
   const reading = own.data ?? dashboard.data;
   const shown = findPeriod(reading, wanted);
-  const found = reading && shown && { shown, reading };
+  const found = useMemo(() => reading && shown && { shown, reading }, [reading, shown]);
   const dated = own.data ? own : dashboard;
 
   const lastDate = addToDate(addToDate(wanted.firstDate, 1, wanted.unit), -1, 'day');
