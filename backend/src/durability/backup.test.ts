@@ -69,24 +69,25 @@ test('a backup made during writes restores whole, with its sessions and keys', a
   });
 });
 
-test.runIf(onPostgres)('without pg_dump, backup says so and leaves no file', async () => {
-  const { env } = await storedShop();
-  const result = await runCli(['backup', join(env.DATA_DIR, 'monday')], { ...env, PATH: env.DATA_DIR });
-  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('needs pg_dump') });
-  expect(await readdir(env.DATA_DIR)).toEqual([]);
-});
+if (onPostgres)
+  test('without pg_dump, backup says so and leaves no file', async () => {
+    const { env } = await storedShop();
+    const result = await runCli(['backup', join(env.DATA_DIR, 'monday')], { ...env, PATH: env.DATA_DIR });
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('needs pg_dump') });
+    expect(await readdir(env.DATA_DIR)).toEqual([]);
+  });
 
-test.runIf(!onPostgres)('a mistyped DATA_DIR is not backed up as an empty database', async () => {
-  const { env, remove } = await createTestStorage();
-  onTestFinished(remove);
-  const result = await runCli(['backup', join(env.DATA_DIR, 'monday')], env);
-  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('There is no database at') });
-  expect(await readdir(env.DATA_DIR)).toEqual([]);
-});
+if (!onPostgres)
+  test('a mistyped DATA_DIR is not backed up as an empty database', async () => {
+    const { env, remove } = await createTestStorage();
+    onTestFinished(remove);
+    const result = await runCli(['backup', join(env.DATA_DIR, 'monday')], env);
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('There is no database at') });
+    expect(await readdir(env.DATA_DIR)).toEqual([]);
+  });
 
-test.runIf(!onPostgres && hasModes)(
-  'data files are readable by their owner only, even a restored one',
-  async () => {
+if (!onPostgres && hasModes)
+  test('data files are readable by their owner only, even a restored one', async () => {
     const { env, remove } = await createTestStorage();
     onTestFinished(remove);
     const DATA_DIR = join(env.DATA_DIR, 'new');
@@ -101,8 +102,7 @@ test.runIf(!onPostgres && hasModes)(
     expect(await modes()).toEqual(['700', '600', '600', '600']);
     await chmod(join(DATA_DIR, 'sales.db'), 0o644);
     expect(await modes()).toEqual(['700', '600', '600', '600']);
-  },
-);
+  });
 
 test("a newer release's database is refused", async () => {
   const { env } = await storedShop();

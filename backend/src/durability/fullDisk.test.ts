@@ -38,9 +38,8 @@ test('a write that does not fit is refused whole, and succeeds once there is roo
   });
 });
 
-test.runIf(server.database.engine === 'sqlite' && process.platform !== 'win32')(
-  'with its files at their size limit, the server still shows the figures and logs no secret',
-  async () => {
+if (server.database.engine === 'sqlite' && process.platform !== 'win32')
+  test('with its files at their size limit, the server still shows the figures and logs no secret', async () => {
     const { env, till, admin, email } = await storedShop();
     const limited = await ServerProcess.start(cli, env, ['sh', '-c', 'ulimit -f 2000 && exec "$@"', 'sh']);
 
@@ -74,5 +73,4 @@ test.runIf(server.database.engine === 'sqlite' && process.platform !== 'win32')(
     for (const secret of [TEST_PASSWORD, till.headers.authorization, admin.headers.authorization]) {
       expect(limited.output).not.toContain(secret.replace('Bearer ', ''));
     }
-  },
-);
+  });

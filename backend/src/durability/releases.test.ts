@@ -30,7 +30,7 @@ async function schemaOf({ database }: TestServer) {
   return (await sql`select name, sql from sqlite_schema order by name`.execute(database.query)).rows;
 }
 
-describe.runIf(process.env.TEST_ENGINE !== 'postgres').each(readdirSync(RELEASES))('%s', (release) => {
+describe.each(readdirSync(RELEASES))('%s', (release) => {
   test('is brought to the schema of a new database, so no released migration was edited', async () => {
     expect(await schemaOf(await opened(release))).toEqual(await schemaOf(await started()));
   });

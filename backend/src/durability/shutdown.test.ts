@@ -49,12 +49,10 @@ test('SIGTERM ends streams and idle connections, and finishes the write under wa
 });
 
 // Nothing here depends on the engine, and it has to wait for the deadline.
-test.runIf(process.env.TEST_ENGINE !== 'postgres')(
-  'a request that never ends cannot hold it up',
-  async () => {
+if (process.env.TEST_ENGINE !== 'postgres')
+  test('a request that never ends cannot hold it up', async () => {
     const { env, till } = await storedShop();
     const server = await ServerProcess.start(cli, env);
     await startPosting(server, till.headers.authorization, '{"sales":[]}');
     expect(await server.stop('SIGTERM')).toBe(0);
-  },
-);
+  });

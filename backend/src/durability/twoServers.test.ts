@@ -90,43 +90,44 @@ test('four writers changing the same sales cause no deadlock and no drift', asyn
   }
 });
 
-describe.runIf(process.env.TEST_ENGINE === 'postgres')('when PostgreSQL restarts', () => {
-  test('both say so, then recover and listen again', async () => {
-    const shop = await storedShop();
-    const link = await linkTo(shop.env.DATABASE_URL);
-    const servers = await startTwo({ ...shop.env, DATABASE_URL: link.url });
-    const others = 'from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
-    const listeners = () =>
-      firstRow(shop.env.DATABASE_URL, `select count(*)::int ${others} and query like 'listen %'`);
-    const listening = await listeners();
-    expect(listening.count).toBeGreaterThanOrEqual(2);
+if (process.env.TEST_ENGINE === 'postgres')
+  describe('when PostgreSQL restarts', () => {
+    test('both say so, then recover and listen again', async () => {
+      const shop = await storedShop();
+      const link = await linkTo(shop.env.DATABASE_URL);
+      const servers = await startTwo({ ...shop.env, DATABASE_URL: link.url });
+      const others = 'from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()';
+      const listeners = () =>
+        firstRow(shop.env.DATABASE_URL, `select count(*)::int ${others} and query like 'listen %'`);
+      const listening = await listeners();
+      expect(listening.count).toBeGreaterThanOrEqual(2);
 
-    const acknowledged: string[] = [];
-    const selling = servers.map(async (server, till) => {
-      for (let round = 0; ; round++) {
-        const reply = await server.send(shop.till, 'POST /sales', batch(`${till}-${round}`, 50));
-        if (reply.status !== 200) return reply;
-        acknowledged.push(`${till}-${round}`);
-      }
+      const acknowledged: string[] = [];
+      const selling = servers.map(async (server, till) => {
+        for (let round = 0; ; round++) {
+          const reply = await server.send(shop.till, 'POST /sales', batch(`${till}-${round}`, 50));
+          if (reply.status !== 200) return reply;
+          acknowledged.push(`${till}-${round}`);
+        }
+      });
+      await expect.poll(() => acknowledged.length, PATIENTLY).toBeGreaterThan(4);
+
+      // A shutdown first tells its clients, and then is gone.
+      await firstRow(shop.env.DATABASE_URL, `select count(pg_terminate_backend(pid)) ${others}`);
+      await link.cut();
+      const away = { status: 503, body: { code: 'database_away' } };
+      expect(await Promise.all(selling)).toMatchObject([away, away]);
+      for (const server of servers) expect(await server.send(ANYONE, 'GET /health')).toMatchObject(away);
+      await expect.poll(listeners, PATIENTLY).toEqual({ count: 0 });
+
+      await link.restore();
+      await expect.poll(listeners, PATIENTLY).toEqual(listening);
+      await expectSaleToCross(servers[0], servers[1], shop, 'there');
+      await expectSaleToCross(servers[1], servers[0], shop, 'back');
+
+      const { batches, faults } = await inspect(shop.env);
+      expect(acknowledged.filter((name) => batches[name] !== 50)).toEqual([]);
+      expect(faults).toEqual([]);
+      expect(await Promise.all(servers.map((server) => server.stop('SIGTERM')))).toEqual([0, 0]);
     });
-    await expect.poll(() => acknowledged.length, PATIENTLY).toBeGreaterThan(4);
-
-    // A shutdown first tells its clients, and then is gone.
-    await firstRow(shop.env.DATABASE_URL, `select count(pg_terminate_backend(pid)) ${others}`);
-    await link.cut();
-    const away = { status: 503, body: { code: 'database_away' } };
-    expect(await Promise.all(selling)).toMatchObject([away, away]);
-    for (const server of servers) expect(await server.send(ANYONE, 'GET /health')).toMatchObject(away);
-    await expect.poll(listeners, PATIENTLY).toEqual({ count: 0 });
-
-    await link.restore();
-    await expect.poll(listeners, PATIENTLY).toEqual(listening);
-    await expectSaleToCross(servers[0], servers[1], shop, 'there');
-    await expectSaleToCross(servers[1], servers[0], shop, 'back');
-
-    const { batches, faults } = await inspect(shop.env);
-    expect(acknowledged.filter((name) => batches[name] !== 50)).toEqual([]);
-    expect(faults).toEqual([]);
-    expect(await Promise.all(servers.map((server) => server.stop('SIGTERM')))).toEqual([0, 0]);
   });
-});

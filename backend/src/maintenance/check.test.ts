@@ -139,16 +139,17 @@ test('the command exits 1 on drift, and repairs it while a till keeps selling', 
   expect(await summary()).toMatchObject({ count: 2 + sold, total: `${71 + sold}.00` });
 });
 
-test.runIf(process.env.TEST_ENGINE !== 'postgres')('a damaged file is reported, not repaired', async () => {
-  const { rows } = await damage(`select rootpage from sqlite_schema where name = 'sales'`);
-  const copy = join(server.storage.env.DATA_DIR, 'copy');
-  await runCli(['backup', join(copy, 'sales.db')], server.storage.env);
-  const file = await open(join(copy, 'sales.db'), 'r+');
-  await file.write(Buffer.alloc(4096, 0xff), 0, 4096, (rows[0].rootpage - 1) * 4096);
-  await file.close();
+if (process.env.TEST_ENGINE !== 'postgres')
+  test('a damaged file is reported, not repaired', async () => {
+    const { rows } = await damage(`select rootpage from sqlite_schema where name = 'sales'`);
+    const copy = join(server.storage.env.DATA_DIR, 'copy');
+    await runCli(['backup', join(copy, 'sales.db')], server.storage.env);
+    const file = await open(join(copy, 'sales.db'), 'r+');
+    await file.write(Buffer.alloc(4096, 0xff), 0, 4096, (rows[0].rootpage - 1) * 4096);
+    await file.close();
 
-  expect(await runCli(['check', '--repair'], { DATA_DIR: copy })).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('The database is damaged. Restore a backup.'),
+    expect(await runCli(['check', '--repair'], { DATA_DIR: copy })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('The database is damaged. Restore a backup.'),
+    });
   });
-});

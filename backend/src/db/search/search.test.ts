@@ -142,18 +142,19 @@ test('what is typed is text, never a pattern or a query', async () => {
   for (const number of numbers) expect(await find(number)).toEqual([number]);
 });
 
-test.runIf(server.database.engine === 'sqlite').each([
-  ['sales', 'paid_at', { payment_method: 'other' }, 'sales_method'],
-  ['movements', 'moved_at', { kind: 'income' }, 'movements_kind'],
-  ['documents', 'issued_at', { bucket: 'invoice' }, 'documents_bucket'],
-] as const)('a rare kind of %s is read through its own index', async (table, at, equal, index) => {
-  const listed = listedIn((await shop()).listing({ table, equal }), ALWAYS);
-  const { rows } = await sql`explain query plan
+if (server.database.engine === 'sqlite')
+  test.each([
+    ['sales', 'paid_at', { payment_method: 'other' }, 'sales_method'],
+    ['movements', 'moved_at', { kind: 'income' }, 'movements_kind'],
+    ['documents', 'issued_at', { bucket: 'invoice' }, 'documents_bucket'],
+  ] as const)('a rare kind of %s is read through its own index', async (table, at, equal, index) => {
+    const listed = listedIn((await shop()).listing({ table, equal }), ALWAYS);
+    const { rows } = await sql`explain query plan
     select * from ${sql.table(table)} where ${listed} order by ${sql.ref(at)} desc, seq desc limit 31`.execute(
-    server.database.query,
-  );
-  expect(rows).toMatchObject([{ detail: expect.stringContaining(`USING INDEX ${index} `) }]);
-});
+      server.database.query,
+    );
+    expect(rows).toMatchObject([{ detail: expect.stringContaining(`USING INDEX ${index} `) }]);
+  });
 
 test('a search stops once its caller has gone', async () => {
   const { sell, listing } = await shop();
@@ -165,9 +166,8 @@ test('a search stops once its caller has gone', async () => {
   await expect(stretches.next()).rejects.toThrow('The caller has gone');
 });
 
-test.runIf(server.database.engine === 'postgres')(
-  'a role that may not create pg_trgm can search',
-  async () => {
+if (server.database.engine === 'postgres')
+  test('a role that may not create pg_trgm can search', async () => {
     const hasTrigrams = async ({ query }: Database) =>
       (await sql`select 1 from pg_indexes where indexdef like '%trgm%'`.execute(query)).rows.length > 0;
     const storage = await createTestStorage();
@@ -190,5 +190,4 @@ test.runIf(server.database.engine === 'postgres')(
     await sell([...RECENT, sale('old one', START)]);
     expect(await find('old')).toEqual(['old one']);
     expect([await hasTrigrams(database), await hasTrigrams(server.database)]).toEqual([false, true]);
-  },
-);
+  });
