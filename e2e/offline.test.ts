@@ -116,6 +116,7 @@ test('a server that hangs is given up on after 20 s', async ({ page, shop, setFa
   const live = page.waitForResponse('**/api/events');
   await signIn(page, shop);
   await live;
+  await setFaults({ delayMs: 100_000 });
   await expect(page.getByTestId('skeleton')).toBeVisible();
   await page.clock.fastForward(20_000);
   await expect(page.getByText('The server took too long to answer')).toBeVisible();

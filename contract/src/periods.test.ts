@@ -73,6 +73,12 @@ describe('baselines', () => {
     );
   });
 
+  test('it ends at the minute that is printed', () => {
+    expect(period('today', '2025-03-23T14:05:59.999Z', 'UTC').baseline.to).toBe(
+      Date.parse('2025-03-22T14:05Z'),
+    );
+  });
+
   test('a finished period is compared with the whole one before', () => {
     const february = periodAround('month', '2024-02-10', Date.parse('2025-03-23T14:05Z'), namedZone('UTC'));
     expect([february.lastDate, february.running, ...bounds(february.baseline)]).toEqual([

@@ -5,6 +5,7 @@ import {
   HOUR,
   instantAt,
   midnightOf,
+  MINUTE,
   rangeOfDates,
   startOfDay,
   wallClockAt,
@@ -50,7 +51,8 @@ function baselineUntil(now: Instant, unit: CalendarUnit, zone: Zone): Period['ba
   const dateExisted = addToDate(sameDate, 1, unit) === today;
   if (!dateExisted) return { ...span, partial: false };
 
-  const timeOfDay = wallClockAt(now, zone) - midnightOf(today);
+  // To the minute, which is what the Dashboard prints.
+  const timeOfDay = Math.floor((wallClockAt(now, zone) - midnightOf(today)) / MINUTE) * MINUTE;
   return { ...span, to: instantAt(midnightOf(sameDate) + timeOfDay, zone), partial: true };
 }
 

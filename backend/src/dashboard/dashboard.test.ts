@@ -128,6 +128,22 @@ test('sales at both 01:30s count on the day that New York turns its clocks back'
   });
 });
 
+test('phones that ask the same thing get no figure from before a write, or of another company', async () => {
+  const [shop, other] = [await server.addCompany(), await server.addCompany()];
+  const now = Date.parse('2025-03-23T12:00:00Z');
+  const totals = (...companies) =>
+    Promise.all(companies.map(async ({ admin }) => (await read(admin, now, 'UTC')).periods[0].figures.total));
+  const sell = ({ till }, total) =>
+    till.call('POST /sales', {
+      body: { sales: [{ id: 'a', paidAt: '2025-03-23T10:00:00Z', total, paymentMethod: 'cash' }] },
+    });
+
+  for (const total of ['1.00', '2.00', '3.00']) {
+    await Promise.all([sell(shop, total), sell(other, `9${total}`)]);
+    expect(await totals(shop, shop, other)).toEqual([total, total, `9${total}`]);
+  }
+});
+
 test('a request may ask for no more than the stated number of ranges', async () => {
   const { admin } = await server.addCompany();
   const range = { from: '2024-01-01T00:00:00Z', to: '2024-01-02T00:00:00Z' };

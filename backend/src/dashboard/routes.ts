@@ -1,49 +1,65 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
 import { toDecimal } from '@sales-dashboard/contract/money';
 import { namedZone } from '@sales-dashboard/contract/namedZone';
+import type { RouteReply } from '@sales-dashboard/contract/routes/index';
 import { readOne, readTogether } from '../db/readTogether';
-import { route, type Api } from '../http/route';
+import { route, type Api, type Call } from '../http/route';
 import { receivedIn, salesSummaryOf, takingsIn, toTally } from '../ledger/figures';
 import { totalsReading } from '../ledger/readTotals';
 import { overdueSummary } from '../receivables';
 import { firstSaleTime, lastSaleTimes } from '../sales';
+import { sharedReplies } from './sharedReplies';
 
 function isoOrNull(instant: number | null | undefined): string | null {
   return typeof instant === 'number' ? toIso(instant) : null;
 }
 
+async function readFigures({
+  database,
+  company,
+  body: { today, detailed, brief },
+}: Call<'POST /dashboard'>): Promise<RouteReply<'POST /dashboard'>> {
+  const { id, name, currency, timezone, scale } = company;
+  const [sumsFor, firstSale, lastSales, overdue] = await readTogether(database.query, [
+    totalsReading(database, id, [...detailed, ...brief]),
+    firstSaleTime(id),
+    lastSaleTimes(
+      database,
+      id,
+      detailed.map(({ to }) => to),
+    ),
+    overdueSummary(id, today),
+  ]);
+
+  return {
+    company: { id, name, currency, timezone, scale },
+    companyOffset: namedZone(timezone).offsetAt(Date.now()),
+    firstSaleAt: isoOrNull(firstSale),
+    detailed: detailed.map(sumsFor).map((sums, index) => ({
+      ...salesSummaryOf(sums, scale),
+      income: toTally(takingsIn(sums, 'income'), scale),
+      expenses: toTally(takingsIn(sums, 'expense'), scale),
+      invoices: toTally(takingsIn(sums, 'invoice'), scale),
+      lastSaleAt: isoOrNull(lastSales[index]),
+    })),
+    brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
+    overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
+  };
+}
+
+async function readSeries({
+  database,
+  company,
+  body: { ranges },
+}: Call<'POST /dashboard/series'>): Promise<RouteReply<'POST /dashboard/series'>> {
+  const sumsFor = await readOne(database.query, totalsReading(database, company.id, ranges));
+  return { series: ranges.map((range) => toTally(receivedIn(sumsFor(range)), company.scale)) };
+}
+
 export function dashboardApi(api: Api): void {
-  route(api, 'POST /dashboard', async ({ database, company, body: { today, detailed, brief } }) => {
-    const { id, name, currency, timezone, scale } = company;
-    const [sumsFor, firstSale, lastSales, overdue] = await readTogether(database.query, [
-      totalsReading(database, id, [...detailed, ...brief]),
-      firstSaleTime(id),
-      lastSaleTimes(
-        database,
-        id,
-        detailed.map(({ to }) => to),
-      ),
-      overdueSummary(id, today),
-    ]);
+  const figures = sharedReplies<RouteReply<'POST /dashboard'>>();
+  route(api, 'POST /dashboard', (call) => figures(call.company, call.body, () => readFigures(call)));
 
-    return {
-      company: { id, name, currency, timezone, scale },
-      companyOffset: namedZone(timezone).offsetAt(Date.now()),
-      firstSaleAt: isoOrNull(firstSale),
-      detailed: detailed.map(sumsFor).map((sums, index) => ({
-        ...salesSummaryOf(sums, scale),
-        income: toTally(takingsIn(sums, 'income'), scale),
-        expenses: toTally(takingsIn(sums, 'expense'), scale),
-        invoices: toTally(takingsIn(sums, 'invoice'), scale),
-        lastSaleAt: isoOrNull(lastSales[index]),
-      })),
-      brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
-      overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
-    };
-  });
-
-  route(api, 'POST /dashboard/series', async ({ database, company, body: { ranges } }) => {
-    const sumsFor = await readOne(database.query, totalsReading(database, company.id, ranges));
-    return { series: ranges.map((range) => toTally(receivedIn(sumsFor(range)), company.scale)) };
-  });
+  const series = sharedReplies<RouteReply<'POST /dashboard/series'>>();
+  route(api, 'POST /dashboard/series', (call) => series(call.company, call.body, () => readSeries(call)));
 }

@@ -2,6 +2,7 @@ import { toIso } from '@sales-dashboard/contract/calendar';
 import type { PushEvent } from '@sales-dashboard/contract/protocol';
 import type { Notification } from '@sales-dashboard/contract/routes/notifications';
 import type { Queries } from '../db/database';
+import { PLAN_ONCE } from '../db/readTogether';
 import type { Stored } from '../db/merge';
 import { newestFirst, readPage, type Page } from '../db/paging';
 import type { Callers } from '../http/route';
@@ -92,6 +93,7 @@ export async function eventsBetween(
     .orderBy('version', 'desc')
     .orderBy('seq', 'desc')
     .limit(MOST_PUSHED)
+    .modifyEnd(PLAN_ONCE)
     .execute();
   return latest
     .reverse()
