@@ -2,7 +2,7 @@ import { dateAt, rangeOfDates } from '@sales-dashboard/contract/calendar';
 import { namedZone } from '@sales-dashboard/contract/namedZone';
 import type { ImportSummary } from '@sales-dashboard/contract/routes/imports';
 import type { Database } from '../db/database';
-import { addToBucket, emptySums, type SaleBucket } from '../ledger/buckets';
+import { addToBucket, emptySums, saleBucket } from '../ledger/buckets';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { receivedIn, salesSummaryOf } from '../ledger/figures';
 import { totalsFor } from '../ledger/readTotals';
@@ -46,7 +46,7 @@ export class Summing {
 
   add({ sale, stored, write }: Match): void {
     const method = sale.method ?? 'other';
-    const bucket: SaleBucket = sale.voided ? 'voided' : sale.total < 0n ? `${method}_refund` : method;
+    const bucket = saleBucket(method, sale.total, sale.voided);
     addToBucket(this.sums, bucket, 1n, sale.total);
     this.outcome[!write ? 'unchanged' : stored ? 'updated' : 'added']++;
     if (stored && stored.bucket === stored.payment_method) this.storedSalesMatched++;

@@ -3,6 +3,11 @@ import { PAYMENT_METHODS, type PaymentMethod } from '@sales-dashboard/contract/p
 
 export type SaleBucket = PaymentMethod | `${PaymentMethod}_refund` | 'voided';
 
+export function saleBucket(method: PaymentMethod, total: bigint | number, voided: boolean): SaleBucket {
+  if (voided) return 'voided';
+  return total < 0 ? `${method}_refund` : method;
+}
+
 /** Each record counts in at most one bucket, and every figure is a sum of buckets. */
 export type Bucket = SaleBucket | 'income' | 'expense' | 'invoice';
 

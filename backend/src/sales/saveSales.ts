@@ -7,7 +7,7 @@ import { givenOrKept } from '../db/givenOrKept';
 import { insertRows } from '../db/insertRows';
 import { mergeRecords, type Merged, type Stored } from '../db/merge';
 import type { Tables } from '../db/tables';
-import type { SaleBucket } from '../ledger/buckets';
+import { saleBucket, type SaleBucket } from '../ledger/buckets';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import type { Entry } from '../ledger/postings';
 
@@ -19,8 +19,7 @@ export function saleEntry(sale: Pick<StoredSale, 'bucket' | 'paid_at' | 'total'>
 
 function bucketOf(sale: IncomingSale, total: number, stored: StoredSale | undefined): SaleBucket {
   // Voiding is final, so a late re-send cannot bring a sale back.
-  if (sale.voided || stored?.bucket === 'voided') return 'voided';
-  return total < 0 ? `${sale.paymentMethod}_refund` : sale.paymentMethod;
+  return saleBucket(sale.paymentMethod, total, sale.voided || stored?.bucket === 'voided');
 }
 
 async function replaceLines(write: CompanyWrite, sales: readonly IncomingSale[]): Promise<void> {
