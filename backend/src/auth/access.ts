@@ -1,11 +1,14 @@
+import type { Role } from '@sales-dashboard/contract/fields';
 import { COMPANY_HEADER, ROLE_HEADER } from '@sales-dashboard/contract/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Queries } from '../db/database';
+import { sql } from 'kysely';
+import type { Database, Queries } from '../db/database';
+import { textAt } from '../db/expressions';
 import { PLAN_ONCE } from '../db/readTogether';
 import type { Callers, Session } from '../http/route';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { Refusal } from '../refusal';
-import { activeMemberships } from './memberships';
+import { activeMemberships, isActive } from './memberships';
 import { notAdmin, sessionEnded, unauthorized } from './refusals';
 import { hashSecret } from './secrets';
 import { ACCESS_TOKEN_MS } from './sessions';
@@ -16,37 +19,51 @@ export function bearerOf(request: FastifyRequest): string {
   return token;
 }
 
-async function sessionFor(query: Queries, accessToken: string): Promise<Session> {
-  return query
+interface Standing {
+  session: Session;
+  /** In the company asked about, where the user is an active member. */
+  role: Role | null;
+  company: CompanyRow | null;
+}
+
+async function standingOf(query: Queries, accessToken: string, companyId: string): Promise<Standing> {
+  const { session_id, user_id, role, ...company } = await query
     .selectFrom('session_tokens')
     .innerJoin('sessions', 'sessions.id', 'session_tokens.session_id')
-    .select(['sessions.id', 'user_id as userId'])
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.user_id', '=', 'sessions.user_id')
+        .on('company_id', '=', companyId)
+        .on(isActive),
+    )
+    .leftJoin('companies', 'companies.id', 'memberships.company_id')
+    .selectAll('companies')
+    .select(['session_id', 'sessions.user_id', 'role'])
     .where('access_hash', '=', hashSecret(accessToken))
     .where('issued_at', '>', Date.now() - ACCESS_TOKEN_MS)
     .modifyEnd(PLAN_ONCE)
     .executeTakeFirstOrThrow(sessionEnded);
+  return { session: { id: session_id, userId: user_id }, role, company: role && (company as CompanyRow) };
 }
 
-/** The company, if this session is still open and its user is an active administrator there. */
-export async function administeredCompany(
-  query: Queries,
-  session: Session,
+/** Those of these sessions that are still open for an active administrator, with the company's version. */
+export function administeringSessions(
+  database: Database,
   companyId: string,
-): Promise<CompanyRow> {
-  const { role, ...company } = await query
-    .selectFrom('sessions')
-    .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
+  sessionIds: readonly string[],
+): Promise<{ id: string; version: number }[]> {
+  const asked = sql<string>`(select ${textAt(0)} from ${database.jsonRows(sessionIds.map((id) => [id]))} as item)`;
+  return database.query
+    .selectFrom('memberships')
+    .innerJoin('sessions', 'sessions.user_id', 'memberships.user_id')
     .innerJoin('companies', 'companies.id', 'memberships.company_id')
-    .selectAll('companies')
-    .select('role')
-    .where('sessions.id', '=', session.id)
+    .select(['sessions.id', 'companies.version'])
     .where('company_id', '=', companyId)
-    .where('active', '=', 1)
-    .where('confirmed', '=', 1)
+    .where('role', '=', 'admin')
+    .where(isActive)
+    .where('sessions.id', 'in', asked)
     .modifyEnd(PLAN_ONCE)
-    .executeTakeFirstOrThrow(() => notAdmin());
-  if (role !== 'admin') throw notAdmin(role);
-  return company;
+    .execute();
 }
 
 async function keyHolder(query: Queries, key: string, namedCompany: unknown): Promise<Callers['key']> {
@@ -74,13 +91,14 @@ export async function checkAccess(request: FastifyRequest, reply: FastifyReply):
     return;
   }
 
-  const session = await sessionFor(query, bearerOf(request));
+  const { session, role, company } = await standingOf(query, bearerOf(request), String(companyId ?? ''));
   if (access === 'session') {
     const memberships = await activeMemberships(query, session.userId);
-    if (!memberships.some(({ role }) => role === 'admin')) throw notAdmin();
+    if (!memberships.some((membership) => membership.role === 'admin')) throw notAdmin();
     request.caller = { session };
   } else if (typeof companyId === 'string') {
-    request.caller = { session, company: await administeredCompany(query, session, companyId) };
+    if (role !== 'admin' || !company) throw notAdmin(role ?? undefined);
+    request.caller = { session, company };
   } else {
     throw new Refusal(403, { code: 'no_company', message: 'Name the company in the X-Company-Id header' });
   }

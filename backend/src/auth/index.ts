@@ -1,4 +1,4 @@
-export { administeredCompany, checkAccess } from './access';
+export { administeringSessions, checkAccess } from './access';
 export { limitGuesses } from './attempts';
 export { addKey, listKeys, revokeKey } from './keys';
 export { activeMemberships } from './memberships';

@@ -1,8 +1,11 @@
 import type { Role } from '@sales-dashboard/contract/fields';
 import type { Company } from '@sales-dashboard/contract/routes/companies';
+import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../db/database';
 
 export type ActiveMembership = Company & { role: Role; displayName: string };
+
+export const isActive = sql<SqlBool>`memberships.active = 1 and memberships.confirmed = 1`;
 
 /** In the order that the user joined them. */
 export function activeMemberships(query: Queries, userId: string): Promise<ActiveMembership[]> {
@@ -11,8 +14,7 @@ export function activeMemberships(query: Queries, userId: string): Promise<Activ
     .innerJoin('companies', 'companies.id', 'memberships.company_id')
     .select(['id', 'name', 'currency', 'timezone', 'scale', 'role', 'display_name as displayName'])
     .where('user_id', '=', userId)
-    .where('active', '=', 1)
-    .where('confirmed', '=', 1)
+    .where(isActive)
     .orderBy('joined_at')
     .orderBy('id')
     .execute();

@@ -43,3 +43,21 @@ test('losing the role closes the stream', async () => {
   await server.addUser(id, email, 'staff');
   expect(await stream.next()).toBeNull();
 });
+
+test("a company's phones each get their own news, and one that signs out leaves the rest open", async () => {
+  const { id, admin, till } = await server.addCompany();
+  const colleague = await server.addUser(id, `colleague-${id}@example.com`);
+  const authorize = (reason) =>
+    till.call('POST /back-office/authorizations', { body: { id: reason, reason } });
+  const staying = await openEvents(address, admin.headers);
+  const start = (await staying.next()).id;
+  await authorize('first');
+  expect([(await staying.next()).body, (await staying.next()).id]).toEqual(['first', start + 1]);
+
+  const late = await openEvents(address, { ...colleague.headers, 'last-event-id': String(start) });
+  expect([(await late.next()).body, (await late.next()).id]).toEqual(['first', start + 1]);
+  await colleague.call('POST /auth/sign-out');
+  await authorize('second');
+  expect(await late.next()).toBeNull();
+  expect((await staying.next()).body).toBe('second');
+});

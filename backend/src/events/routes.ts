@@ -1,24 +1,43 @@
+import { STREAM_HEARTBEAT_MS } from '@sales-dashboard/contract/protocol';
 import { route, type Api } from '../http/route';
 import { tooMany } from '../refusal';
+import { Audience } from './audience';
 import { EventStream } from './eventStream';
 
 export const MAX_STREAMS_PER_USER = 250;
 
 export async function eventsApi(api: Api): Promise<void> {
-  const streams = new Set<EventStream>();
+  const audiences = new Map<string, Audience>();
+  const allStreams = (): EventStream[] => [...audiences.values()].flatMap(({ streams }) => [...streams]);
+  const checkAll = (): void => audiences.forEach((audience) => void audience.check());
 
-  await api.database.watch((companyId) => {
-    for (const stream of streams) {
-      if (companyId === null || companyId === stream.caller.company.id) void stream.check();
-    }
+  function admit(stream: EventStream): void {
+    const companyId = stream.caller.company.id;
+    const audience = audiences.get(companyId) ?? new Audience(api.database, companyId);
+    audiences.set(companyId, audience);
+    audience.streams.add(stream);
+    stream.output.once('close', () => {
+      audience.streams.delete(stream);
+      if (audience.streams.size === 0) audiences.delete(companyId);
+    });
+    void audience.check();
+  }
+
+  await api.database.watch((companyId) =>
+    companyId === null ? checkAll() : void audiences.get(companyId)?.check(),
+  );
+  // A session can end with no write to its company.
+  const rechecking = setInterval(checkAll, STREAM_HEARTBEAT_MS).unref();
+  api.addHook('preClose', async () => {
+    clearInterval(rechecking);
+    allStreams().forEach(({ output }) => output.end());
   });
-  api.addHook('preClose', async () => streams.forEach((stream) => stream.output.end()));
 
   route(
     api,
     'GET /events',
     async ({ database, session, company, request, reply }) => {
-      const open = [...streams].filter(({ caller }) => caller.session.userId === session.userId);
+      const open = allStreams().filter(({ caller }) => caller.session.userId === session.userId);
       if (open.length >= MAX_STREAMS_PER_USER) throw tooMany('Too many open event streams', 30_000);
 
       const lastSeen = Number(request.headers['last-event-id']);
@@ -27,9 +46,7 @@ export async function eventsApi(api: Api): Promise<void> {
         { session, company },
         Number.isSafeInteger(lastSeen) ? lastSeen : null,
       );
-      streams.add(stream);
-      stream.output.once('close', () => streams.delete(stream));
-      void stream.check();
+      admit(stream);
       await reply
         .type('text/event-stream')
         .headers({ 'x-accel-buffering': 'no', connection: 'close' })

@@ -77,13 +77,18 @@ export async function markRead(query: Queries, { company, session }: Reader, ver
     .execute();
 }
 
+export interface RaisedEvent {
+  version: number;
+  event: PushEvent;
+}
+
 /** What was raised after one version of the company and up to another, oldest first. */
 export async function eventsBetween(
   query: Queries,
   companyId: string,
   after: number,
   upTo: number,
-): Promise<{ version: number; event: PushEvent }[]> {
+): Promise<RaisedEvent[]> {
   const latest = await query
     .selectFrom('notifications')
     .select(['version', 'kind', 'title', 'body', 'code'])

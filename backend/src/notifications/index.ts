@@ -1,5 +1,5 @@
 export { requestCode } from './codes';
-export { eventsBetween } from './inbox';
+export { eventsBetween, type RaisedEvent } from './inbox';
 export { noteLargeSales } from './largeSales';
 export { noteLowStock } from './lowStock';
 export { noteOverdue } from './overdue';
