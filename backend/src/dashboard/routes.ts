@@ -4,8 +4,8 @@ import { namedZone } from '@sales-dashboard/contract/namedZone';
 import type { RouteReply } from '@sales-dashboard/contract/routes/index';
 import { readOne, readTogether } from '../db/readTogether';
 import { route, type Api, type Call } from '../http/route';
-import { receivedIn, salesSummaryOf, takingsIn, toTally } from '../ledger/figures';
-import { totalsReading } from '../ledger/readTotals';
+import { salesSummaryOf, takingsIn, toTally } from '../ledger/figures';
+import { receivedReading, totalsReading } from '../ledger/readTotals';
 import { overdueSummary } from '../receivables';
 import { firstSaleTime, lastSaleTimes } from '../sales';
 import { sharedReplies } from './sharedReplies';
@@ -20,8 +20,9 @@ async function readFigures({
   body: { today, detailed, brief },
 }: Call<'POST /dashboard'>): Promise<RouteReply<'POST /dashboard'>> {
   const { id, name, currency, timezone, scale } = company;
-  const [sumsFor, firstSale, lastSales, overdue] = await readTogether(database.query, [
-    totalsReading(database, id, [...detailed, ...brief]),
+  const [sumsFor, received, firstSale, lastSales, overdue] = await readTogether(database.query, [
+    totalsReading(database, id, detailed),
+    receivedReading(database, id, brief),
     firstSaleTime(id),
     lastSaleTimes(
       database,
@@ -42,7 +43,7 @@ async function readFigures({
       invoices: toTally(takingsIn(sums, 'invoice'), scale),
       lastSaleAt: isoOrNull(lastSales[index]),
     })),
-    brief: brief.map((range) => toTally(receivedIn(sumsFor(range)), scale)),
+    brief: received.map((takings) => toTally(takings, scale)),
     overdue: { total: toDecimal(overdue.total, scale), clientCount: overdue.clientCount },
   };
 }
@@ -52,8 +53,8 @@ async function readSeries({
   company,
   body: { ranges },
 }: Call<'POST /dashboard/series'>): Promise<RouteReply<'POST /dashboard/series'>> {
-  const sumsFor = await readOne(database.query, totalsReading(database, company.id, ranges));
-  return { series: ranges.map((range) => toTally(receivedIn(sumsFor(range)), company.scale)) };
+  const received = await readOne(database.query, receivedReading(database, company.id, ranges));
+  return { series: received.map((takings) => toTally(takings, company.scale)) };
 }
 
 export function dashboardApi(api: Api): void {

@@ -11,14 +11,14 @@ export function saleBucket(method: PaymentMethod, total: bigint | number, voided
 /** Each record counts in at most one bucket, and every figure is a sum of buckets. */
 export type Bucket = SaleBucket | 'income' | 'expense' | 'invoice';
 
-export const BUCKETS: readonly Bucket[] = [
-  ...PAYMENT_METHODS,
-  ...PAYMENT_METHODS.map((method) => `${method}_refund` as const),
-  'voided',
-  'income',
-  'expense',
-  'invoice',
-];
+export function refundBuckets(methods: readonly PaymentMethod[]): Bucket[] {
+  return methods.map((method) => `${method}_refund` as const);
+}
+
+const SALE_BUCKETS: readonly Bucket[] = [...PAYMENT_METHODS, ...refundBuckets(PAYMENT_METHODS), 'voided'];
+const MOVEMENT_BUCKETS: readonly Bucket[] = ['income', 'expense'];
+const DOCUMENT_BUCKETS: readonly Bucket[] = ['invoice'];
+export const BUCKETS: readonly Bucket[] = [...SALE_BUCKETS, ...MOVEMENT_BUCKETS, ...DOCUMENT_BUCKETS];
 
 export type TotalsColumn = `${Bucket}_${'count' | 'total'}`;
 export const TOTALS_COLUMNS = BUCKETS.flatMap((bucket): TotalsColumn[] => [
@@ -48,7 +48,7 @@ export const GRAINS = [15 * MINUTE, HOUR, DAY] as const;
 
 /** The tables that totals are kept for, with the columns that give each row's entry. */
 export const SOURCES = [
-  { table: 'sales', bucket: 'bucket', at: 'paid_at', amount: 'total' },
-  { table: 'movements', bucket: 'kind', at: 'moved_at', amount: 'amount' },
-  { table: 'documents', bucket: 'bucket', at: 'issued_at', amount: 'total' },
+  { table: 'sales', bucket: 'bucket', at: 'paid_at', amount: 'total', holds: SALE_BUCKETS },
+  { table: 'movements', bucket: 'kind', at: 'moved_at', amount: 'amount', holds: MOVEMENT_BUCKETS },
+  { table: 'documents', bucket: 'bucket', at: 'issued_at', amount: 'total', holds: DOCUMENT_BUCKETS },
 ] as const;

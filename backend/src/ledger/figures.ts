@@ -1,4 +1,4 @@
-import { toDecimal } from '@sales-dashboard/contract/money';
+import { sum, toDecimal } from '@sales-dashboard/contract/money';
 import {
   byPaymentMethod,
   PAYMENT_METHODS,
@@ -6,26 +6,42 @@ import {
 } from '@sales-dashboard/contract/paymentMethods';
 import type { Takings } from '@sales-dashboard/contract/percent';
 import type { SalesSummary, Tally } from '@sales-dashboard/contract/routes/sales';
-import { countPosition, type Bucket, type Sums } from './buckets';
+import { countPosition, refundBuckets, type Bucket, type Sums } from './buckets';
+
+/** The records in these buckets, counted or added up. */
+export interface Measure {
+  part: 'count' | 'total';
+  buckets: readonly Bucket[];
+}
+
+function measured(sums: Sums, { part, buckets }: Measure): bigint {
+  return sum(buckets.map((bucket) => sums[countPosition(bucket) + (part === 'count' ? 0 : 1)] ?? 0n));
+}
 
 export function takingsIn(sums: Sums, ...buckets: Bucket[]): Takings {
-  return buckets.map(countPosition).reduce(
-    ({ count, total }, position) => ({
-      count: count + Number(sums[position]),
-      total: total + (sums[position + 1] ?? 0n),
-    }),
-    { count: 0, total: 0n },
-  );
+  return {
+    count: Number(measured(sums, { part: 'count', buckets })),
+    total: measured(sums, { part: 'total', buckets }),
+  };
 }
 
 export function refundsIn(sums: Sums, methods: readonly PaymentMethod[] = PAYMENT_METHODS): Takings {
-  return takingsIn(sums, ...methods.map((method) => `${method}_refund` as const));
+  return takingsIn(sums, ...refundBuckets(methods));
 }
 
 /** A refund lowers the total and is not counted as a sale. */
-export function receivedIn(sums: Sums, methods: readonly PaymentMethod[] = PAYMENT_METHODS): Takings {
-  const { count, total } = takingsIn(sums, ...methods);
-  return { count, total: total + refundsIn(sums, methods).total };
+export function receivedMeasures(
+  methods: readonly PaymentMethod[] = PAYMENT_METHODS,
+): [count: Measure, total: Measure] {
+  return [
+    { part: 'count', buckets: methods },
+    { part: 'total', buckets: [...methods, ...refundBuckets(methods)] },
+  ];
+}
+
+export function receivedIn(sums: Sums, methods?: readonly PaymentMethod[]): Takings {
+  const [count, total] = receivedMeasures(methods);
+  return { count: Number(measured(sums, count)), total: measured(sums, total) };
 }
 
 export function toTally({ count, total }: Takings, scale: number): Tally {

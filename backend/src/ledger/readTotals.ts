@@ -1,111 +1,136 @@
 import type { Range } from '@sales-dashboard/contract/calendar';
+import type { Takings } from '@sales-dashboard/contract/percent';
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyTransaction, Database } from '../db/database';
 import { integerAt } from '../db/expressions';
 import { readOne, type Reading } from '../db/readTogether';
-import { addToBucket, emptySums, GRAINS, SOURCES, TOTALS_COLUMNS, type Bucket, type Sums } from './buckets';
+import { BUCKETS, SOURCES, type Bucket, type Sums } from './buckets';
+import { receivedMeasures, type Measure } from './figures';
+import { RAW, stepsTo, type Step } from './steps';
 
-/** Slots of one grain, or raw records where the grain is `RAW`. `from` is after `to` for a step back. */
-interface Step {
-  grain: number;
-  from: number;
-  to: number;
+/** Selects that give one sum for each measure, joined by commas. */
+interface Selects {
+  width: number;
+  ofSlots: RawBuilder<unknown>;
+  ofRecords: { select: RawBuilder<unknown>; at: RawBuilder<unknown> }[];
 }
 
-const RAW = 0;
-
-// Correlated subqueries, because PostgreSQL answers a join to the list by scanning every sale.
-const SLOT_SUMS = sql.raw(`
-  select ${TOTALS_COLUMNS.map((column) => `sum(${column})`).join(` || ',' || `)} from totals`);
-
-const RAW_GROUPS = SOURCES.map(({ table, bucket, at, amount }) => ({
-  select: sql.raw(`select ${bucket} || ',' || count(*) || ',' || sum(${amount}) as sums from ${table}`),
-  within: sql`${sql.raw(at)} >= ${integerAt(1)} and ${sql.raw(at)} < ${integerAt(2)} group by ${sql.raw(bucket)}`,
-}));
-
-function rawSums(companyId: string): RawBuilder<string> {
-  const groups = RAW_GROUPS.map(
-    ({ select, within }) => sql`${select} where company_id = ${companyId} and ${within}`,
+function selectsFor(measures: readonly Measure[]): Selects {
+  const select = (sums: string[], table: string): RawBuilder<unknown> =>
+    sql.raw(`select ${sums.join(` || ',' || `)} from ${table}`);
+  const listed = (buckets: readonly Bucket[]): string => buckets.map((name) => `'${name}'`).join();
+  const needed = SOURCES.filter(({ holds }) =>
+    measures.some(({ buckets }) => buckets.some((name) => holds.includes(name))),
   );
-  return sql`select string_agg(sums, ';') from (${sql.join(groups, sql` union all `)}) as grouped`;
+  return {
+    width: measures.length,
+    ofSlots: select(
+      measures.map(({ part, buckets }) => `sum(${buckets.map((name) => `${name}_${part}`).join(' + ')})`),
+      'totals',
+    ),
+    ofRecords: needed.map(({ table, bucket, at, amount }) => ({
+      at: sql.raw(at),
+      select: select(
+        measures.map(
+          ({ part, buckets }) =>
+            `sum(case when ${bucket} in (${listed(buckets)}) then ${part === 'count' ? 1 : amount} else 0 end)`,
+        ),
+        table,
+      ),
+    })),
+  };
 }
 
-function parseSums(text: string | undefined, grain: number): Sums | null {
-  if (!text) return null;
-  if (grain !== RAW) return text.split(',').map((value) => (value === '0' ? 0n : BigInt(value)));
+const EVERY_COLUMN = selectsFor(
+  BUCKETS.flatMap((bucket): Measure[] => [
+    { part: 'count', buckets: [bucket] },
+    { part: 'total', buckets: [bucket] },
+  ]),
+);
+const RECEIVED = selectsFor(receivedMeasures());
 
-  const sums = emptySums();
-  for (const group of text.split(';')) {
-    const [bucket, count = '0', total = '0'] = group.split(',');
-    addToBucket(sums, bucket as Bucket, BigInt(count), BigInt(total));
+const [GRAIN, FROM, TO] = [integerAt(0), integerAt(1), integerAt(2)];
+
+/** Each step's sums, in order, separated by "|". A raw step has one list for each table, separated by ";". */
+function stepSums(
+  database: Database,
+  companyId: string,
+  { ofSlots, ofRecords }: Selects,
+  steps: Step[],
+): RawBuilder<string | null> {
+  // Correlated subqueries, because PostgreSQL answers a join to the list by scanning every sale.
+  let sums = sql`(${ofSlots} where company_id = ${companyId} and grain = ${GRAIN} and slot >= ${FROM} and slot < ${TO})`;
+  // PostgreSQL prepares every subquery on every run, so those that no step needs are left out.
+  if (steps.some(({ grain }) => grain === RAW)) {
+    const tables = ofRecords.map(
+      ({ select, at }) =>
+        sql`(${select} where company_id = ${companyId} and ${at} >= ${FROM} and ${at} < ${TO})`,
+    );
+    sums = sql`case when ${GRAIN} = 0 then concat_ws(';', ${sql.join(tables)}) else ${sums} end`;
   }
+  const items = steps.map(({ grain, from, to }) => [grain, Math.min(from, to), Math.max(from, to)]);
+  return sql`select string_agg(coalesce(${sums}, ''), '|' order by item.key) from ${database.jsonRows(items)} as item`;
+}
+
+function afterStep(start: bigint[], { from, to }: Step, measured = ''): bigint[] {
+  if (!measured) return start;
+  const sums = [...start];
+  measured.split(/[,;]/).forEach((value, index) => {
+    const position = index % sums.length;
+    if (value !== '0') sums[position] = (sums[position] ?? 0n) + (from < to ? BigInt(value) : -BigInt(value));
+  });
   return sums;
 }
 
-/** Each step's sums, in order, separated by "|". */
-function stepSums(database: Database, companyId: string, steps: Step[]): RawBuilder<string | null> {
-  const items = steps.map(({ grain, from, to }) => [grain, Math.min(from, to), Math.max(from, to)]);
-  return sql`
-    select string_agg(coalesce(case when ${integerAt(0)} = 0 then (${rawSums(companyId)}) else (
-      ${SLOT_SUMS} where company_id = ${companyId}
-        and grain = ${integerAt(0)} and slot >= ${integerAt(1)} and slot < ${integerAt(2)}
-    ) end, ''), '|' order by item.key)
-    from ${database.jsonRows(items)} as item`;
-}
-
-/**
- * Steps that reach every bound, each starting where an earlier one ended: along the nearest UTC
- * midnights, then from each to the nearest hour, quarter-hour and the bound itself.
- */
-function routeTo(bounds: number[]): { origin: number; steps: Step[] } {
-  const nearest = (time: number, grain: number): number => Math.round(time / grain) * grain;
-  const levels: Step[][] = [];
-  let points = [...new Set(bounds)].sort((a, b) => a - b);
-  let grain = RAW;
-
-  for (const coarser of GRAINS) {
-    levels.unshift(points.map((to) => ({ grain, from: nearest(to, coarser), to })));
-    points = [...new Set(points.map((point) => nearest(point, coarser)))];
-    grain = coarser;
-  }
-  levels.unshift(points.map((to, index) => ({ grain, from: points[index - 1] ?? to, to })));
-  return { origin: points[0] ?? 0, steps: levels.flat().filter(({ from, to }) => from !== to) };
-}
-
-function plus(left: Sums, right: Sums): Sums {
-  return left.map((value, position) => value + (right[position] ?? 0n));
-}
-
-function minus(left: Sums, right: Sums): Sums {
-  return left.map((value, position) => value - (right[position] ?? 0n));
-}
-
-export type SumsFor = (range: Range) => Sums;
-
-function accumulate(origin: number, steps: Step[], measured: string[]): SumsFor {
-  const running = new Map([[origin, emptySums()]]);
-  function runningAt(point: number): Sums {
+/** The measures of any of these ranges, at a cost that does not grow with the number of records. */
+function reading(
+  database: Database,
+  companyId: string,
+  selects: Selects,
+  ranges: readonly Range[],
+): Reading<(range: Range) => bigint[]> {
+  const { origin, steps } = stepsTo(ranges.flatMap(({ from, to }) => [from, to]));
+  const running = new Map([[origin, new Array<bigint>(selects.width).fill(0n)]]);
+  function runningAt(point: number): bigint[] {
     const sums = running.get(point);
     if (!sums) throw new RangeError('Totals were not read for this range');
     return sums;
   }
-  steps.forEach(({ grain, from, to }, index) => {
-    const between = parseSums(measured[index], grain);
-    running.set(to, between ? (from < to ? plus : minus)(runningAt(from), between) : runningAt(from));
-  });
-  return ({ from, to }) => minus(runningAt(to), runningAt(from));
+  return {
+    query: stepSums(database, companyId, selects, steps),
+    parse(text) {
+      const measured = text.split('|');
+      steps.forEach((step, index) =>
+        running.set(step.to, afterStep(runningAt(step.from), step, measured[index])),
+      );
+      return ({ from, to }) => {
+        const start = runningAt(from);
+        return runningAt(to).map((value, position) => value - (start[position] ?? 0n));
+      };
+    },
+  };
 }
 
-/** The sums for any of these ranges, at a cost that does not grow with the number of records. */
+export type SumsFor = (range: Range) => Sums;
+
 export function totalsReading(
   database: Database,
   companyId: string,
   ranges: readonly Range[],
 ): Reading<SumsFor> {
-  const { origin, steps } = routeTo(ranges.flatMap(({ from, to }) => [from, to]));
+  return reading(database, companyId, EVERY_COLUMN, ranges);
+}
+
+/** The count and total received in each range: two sums to add up, where `totalsReading` has 24. */
+export function receivedReading(
+  database: Database,
+  companyId: string,
+  ranges: readonly Range[],
+): Reading<Takings[]> {
+  const { query, parse } = reading(database, companyId, RECEIVED, ranges);
   return {
-    query: stepSums(database, companyId, steps),
-    parse: (text) => accumulate(origin, steps, text.split('|')),
+    query,
+    parse: (text) => ranges.map(parse(text)).map(([count, total = 0n]) => ({ count: Number(count), total })),
   };
 }
 

@@ -65,9 +65,11 @@ test('totals equal a recount under inserts, edits, voids and re-sends', async ()
         to: new Date(to).toISOString(),
       }));
       const reply = await admin.call('POST /dashboard', {
-        body: { today: '2024-03-01', detailed, brief: [] },
+        body: { today: '2024-03-01', detailed, brief: detailed },
       });
-      expect(reply.detailed).toMatchObject(asked.map((range) => recount([...latest.values()], range)));
+      const expected = asked.map((range) => recount([...latest.values()], range));
+      expect(reply.detailed).toMatchObject(expected);
+      expect(reply.brief).toEqual(expected.map(({ count, total }) => ({ count, total })));
     }),
     { seed: 5, numRuns: 40 },
   );
