@@ -9,6 +9,9 @@ import { fromRoot, readJson } from './root.js';
 
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts/lib/targets.js', 'contract/src'];
 
+/** Node takes a third of a second to load their hundreds of files. The last must share our zod. */
+const BUNDLED_LIBRARIES = ['kysely', 'zod', 'fastify-type-provider-zod'];
+
 const APP = {
   sources: [
     ...SHARED_SOURCES,
@@ -42,20 +45,21 @@ export const TARGETS = {
     sources: [...SHARED_SOURCES, 'tsconfig.json', 'backend/src'],
     async build(folder) {
       const esbuild = await import('esbuild');
-      await esbuild.build({
-        absWorkingDir: fromRoot(),
-        entryPoints: {
-          main: 'backend/src/cli/main.ts',
-          reportProcess: 'backend/src/reports/reportProcess.ts',
-        },
-        outdir: folder,
-        external: Object.keys(readJson(fromRoot('package.json')).dependencies),
-        bundle: true,
-        splitting: true,
-        format: 'esm',
-        platform: 'node',
-        target: 'node20',
-      });
+      const libraries = Object.keys(readJson(fromRoot('package.json')).dependencies);
+      // Built apart, so that a report's process loads none of the server's routes.
+      for (const program of ['cli/main', 'reports/reportProcess']) {
+        await esbuild.build({
+          absWorkingDir: fromRoot(),
+          entryPoints: [`backend/src/${program}.ts`],
+          outdir: folder,
+          external: libraries.filter((name) => !BUNDLED_LIBRARIES.includes(name)),
+          bundle: true,
+          splitting: true,
+          format: 'esm',
+          platform: 'node',
+          target: 'node20',
+        });
+      }
       await esbuild.stop();
     },
   },

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { checked } from '../checks';
 import type { Queries } from '../db/database';
 import type { CompanyRow } from '../ledger/companyWrite';
-import { conflict, notFound } from '../refusal';
+import { conflict } from '../refusal';
 
 const newCompany = z.object({
   // The id travels in an HTTP header.
@@ -29,12 +29,4 @@ export async function addCompany(query: Queries, details: z.input<typeof newComp
     .onConflict((existing) => existing.column('id').doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => conflict(`Company "${company.id}" already exists`));
-}
-
-export function findCompany(query: Queries, id: string): Promise<CompanyRow> {
-  return query
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound(`Company "${id}"`));
 }

@@ -1,2 +1,3 @@
-export { addCompany, findCompany } from './companies';
+export { addCompany } from './companies';
+export { findCompany } from './findCompany';
 export { companiesApi } from './routes';
