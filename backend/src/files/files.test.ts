@@ -78,6 +78,11 @@ describe('PDF', () => {
     expect(page).toContain('Received 1 250,50 ₴\nRefunds are taken off.');
   });
 
+  test('text that has to be shaped keeps its place among text that does not', async () => {
+    const [page] = await readPdf(await tableBytes(tableOf([row('Сере\u0301да'), row('Office')]), 'pdf'));
+    expect(page).toMatch(/2025-03-24 Сере ?\u0301 ?да 2.5 9.975% UAH 1,250.50\n.* Office 2.5 /);
+  });
+
   test('a locale whose digits the font lacks gives way to English', async () => {
     const [page] = await readPdf(await tableBytes(tableOf([row('Tea')], { locale: 'bn-BD' }), 'pdf'));
     expect(page).toContain('UAH 1,250.50');

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
+import { Lettering, needsShaping, type EmbeddedFont } from './pdfLettering';
 
 const { resolve } = createRequire(import.meta.url);
 const FONTS = {
@@ -25,7 +26,8 @@ const REMEMBERED_CHARACTERS = 50_000;
 
 /** A part of PDFKit that its types leave out. */
 interface LoadedFonts {
-  _fontFamilies: Record<string, { layoutCache: object }>;
+  _font: EmbeddedFont;
+  _fontFamilies: Record<string, EmbeddedFont>;
 }
 
 /** A cell's place across the page, padding included. */
@@ -39,7 +41,7 @@ export interface Slot {
 export class Paper {
   readonly document: PDFKit.PDFDocument;
   private face: Face | undefined;
-  private readonly characterWidths: Partial<Record<Face, Map<string, number>>> = {};
+  private readonly letterings: Partial<Record<Face, Lettering>> = {};
   private shapedCharacters = 0;
 
   constructor(title: string) {
@@ -72,15 +74,16 @@ export class Paper {
     return this.withFace(face);
   }
 
-  /** The width of the slot that holds this text on one line. It skips shaping, which is slow. */
+  private lettering(face: Face): Lettering {
+    return (this.letterings[face] ??= new Lettering(
+      (this.withFace(face) as unknown as LoadedFonts)._font,
+      FACES[face].size,
+    ));
+  }
+
+  /** The width of the slot that holds this text on one line. */
   widthFor(text: string, face: Face): number {
-    const widths = (this.characterWidths[face] ??= new Map());
-    let total = 0;
-    for (const character of text) {
-      if (!widths.has(character)) widths.set(character, this.withFace(face).widthOfString(character));
-      total += widths.get(character) ?? 0;
-    }
-    return Math.ceil(total) + 2 * PADDING.x;
+    return Math.ceil(this.lettering(face).widthOf(text)) + 2 * PADDING.x;
   }
 
   heightFor(text: string, face: Face, { width }: Slot): number {
@@ -93,12 +96,17 @@ export class Paper {
 
   write(text: string, face: Face, { left, width, alignRight }: Slot, top: number): void {
     if (text === '') return;
-    const document = this.shaping(text, face);
     const [x, y, room] = [left + PADDING.x, top + PADDING.y, width - 2 * PADDING.x];
-    if (this.widthFor(text, face) <= width) {
-      document.text(text, alignRight ? x + room - document.widthOfString(text) : x, y, { lineBreak: false });
+    const startOf = (textWidth: number): number => (alignRight ? x + room - textWidth : x);
+    if (this.widthFor(text, face) > width) {
+      const align = alignRight ? 'right' : 'left';
+      this.shaping(text, face).text(text, x, y, { width: room, height: Infinity, align });
+    } else if (needsShaping(text)) {
+      const document = this.shaping(text, face);
+      document.text(text, startOf(document.widthOfString(text)), y, { lineBreak: false });
     } else {
-      document.text(text, x, y, { width: room, height: Infinity, align: alignRight ? 'right' : 'left' });
+      const lettering = this.lettering(face);
+      lettering.draw(this.withFace(face), text, startOf(lettering.widthOf(text)), y);
     }
   }
 

@@ -1,7 +1,9 @@
 import type { Writable } from 'node:stream';
 import { DAY, dateAt, midnightOf, wallClockAt } from '@sales-dashboard/contract/calendar';
 import { QUANTITY_SCALE, TAX_RATE_SCALE } from '@sales-dashboard/contract/money';
-import ExcelJS from 'exceljs';
+import type ExcelJS from 'exceljs';
+// The whole library takes three times as long to load.
+import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 import { inChunks } from '../db/expressions';
 import { refuseIfTooLarge, stated, type Cell, type Kind, type Progress, type Row, type Table } from './table';
 import { SheetBody, type Style } from './xlsxSheet';
@@ -120,7 +122,7 @@ async function addSummary(sheet: ExcelJS.Worksheet, table: Table): Promise<void>
 
 /** The first sheet holds only the header and rows, so that it can be sorted, filtered and summed. */
 export async function writeXlsx(table: Table, out: Writable, progress: Progress): Promise<void> {
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
+  const workbook = new WorkbookWriter({
     stream: out,
     useStyles: true,
     zip: { zlib: { level: 3, chunkSize: 64 * 1024 } },
