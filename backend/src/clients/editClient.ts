@@ -1,11 +1,10 @@
 import type { Client, IncomingClient } from '@sales-dashboard/contract/routes/clients';
 import { noteChange } from '../db/changeFeed';
+import { firstReferrer } from '../db/references';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { conflict } from '../refusal';
 import { findClient } from './readClients';
 import { saveClients } from './saveClients';
-
-const REFERRING_TABLES = ['receivables', 'documents', 'sales'] as const;
 
 /** A save from the app, which the back office is to hear of. */
 export async function editClient(write: CompanyWrite, client: IncomingClient): Promise<Client> {
@@ -17,16 +16,8 @@ export async function editClient(write: CompanyWrite, client: IncomingClient): P
 export async function deleteClient(write: CompanyWrite, id: string): Promise<void> {
   const { trx, company } = write;
   const { name } = await findClient(trx, company.id, id);
-  for (const table of REFERRING_TABLES) {
-    const reference = await trx
-      .selectFrom(table)
-      .select('seq')
-      .where('company_id', '=', company.id)
-      .where('client_id', '=', id)
-      .limit(1)
-      .executeTakeFirst();
-    if (reference) throw conflict(`${name} has ${table} on record, and cannot be deleted`);
-  }
+  const referrer = await firstReferrer(write, ['receivables', 'documents', 'sales'], 'client_id', id);
+  if (referrer) throw conflict(`${name} has ${referrer} on record, and cannot be deleted`);
   await trx.deleteFrom('clients').where('company_id', '=', company.id).where('id', '=', id).execute();
   await noteChange(write, 'clients', id);
 }

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { invalid } from '../refusal';
 import type { CompanyTransaction } from './database';
 import { isAmong } from './expressions';
@@ -31,4 +31,19 @@ export async function requireKnown<Table extends Referable>(
   );
   if (causes.length > 0) throw invalid(Object.fromEntries(causes.slice(0, MAX_REPORTED)));
   return (id) => known.get(id) as Selectable<Tables[Table]>;
+}
+
+/** The first of these tables in which a row of this company has this id in `column`. */
+export async function firstReferrer<Table extends keyof Tables>(
+  { trx, company }: CompanyTransaction,
+  tables: readonly Table[],
+  column: keyof Tables[Table] & string,
+  id: string,
+): Promise<Table | undefined> {
+  for (const table of tables) {
+    const { rows } = await sql`select 1 from ${sql.table(table)}
+      where company_id = ${company.id} and ${sql.ref(column)} = ${id} limit 1`.execute(trx);
+    if (rows.length > 0) return table;
+  }
+  return undefined;
 }

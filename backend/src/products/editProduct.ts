@@ -1,14 +1,12 @@
 import type { IncomingProduct, Product } from '@sales-dashboard/contract/routes/products';
 import { noteChange } from '../db/changeFeed';
+import { firstReferrer } from '../db/references';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { conflict } from '../refusal';
 import { loadProduct } from './readProducts';
 import { saveProducts } from './saveProducts';
 
-const REFERRERS = [
-  { table: 'document_lines', noun: 'a document' },
-  { table: 'sale_lines', noun: 'a sale' },
-] as const;
+const LINE_OWNERS = { document_lines: 'a document', sale_lines: 'a sale' };
 
 /** Saves a product from the app, where the back office will find it. */
 export async function saveProduct(write: CompanyWrite, product: IncomingProduct): Promise<Product> {
@@ -20,17 +18,8 @@ export async function saveProduct(write: CompanyWrite, product: IncomingProduct)
 export async function deleteProduct(write: CompanyWrite, id: string): Promise<void> {
   const { trx, company } = write;
   const product = await loadProduct(trx, company, id);
-
-  for (const { table, noun } of REFERRERS) {
-    const line = await trx
-      .selectFrom(table)
-      .select('product_id')
-      .where('company_id', '=', company.id)
-      .where('product_id', '=', id)
-      .limit(1)
-      .executeTakeFirst();
-    if (line) throw conflict(`"${product.name}" is on ${noun}, so it cannot be deleted`);
-  }
+  const referrer = await firstReferrer(write, ['document_lines', 'sale_lines'], 'product_id', id);
+  if (referrer) throw conflict(`"${product.name}" is on ${LINE_OWNERS[referrer]}, so it cannot be deleted`);
   await trx.deleteFrom('products').where('company_id', '=', company.id).where('id', '=', id).execute();
   await noteChange(write, 'products', id);
 }
