@@ -53,6 +53,8 @@ export const TARGETS = {
           entryPoints: [`backend/src/${program}.ts`],
           outdir: folder,
           external: libraries.filter((name) => !BUNDLED_LIBRARIES.includes(name)),
+          // One bundled library is CommonJS, and requires Node's own modules.
+          banner: { js: 'const require = process.getBuiltinModule;' },
           bundle: true,
           splitting: true,
           format: 'esm',
