@@ -1,9 +1,10 @@
 import { toIso } from '@sales-dashboard/contract/calendar';
-import { toDecimal } from '@sales-dashboard/contract/money';
+import { PAGE_SIZE } from '@sales-dashboard/contract/fields';
+import { sum, toDecimal } from '@sales-dashboard/contract/money';
 import type { StatementEntry } from '@sales-dashboard/contract/routes/receivables';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { exactSum, inChunks } from '../db/expressions';
-import { readPage, type Page, type PageOrder } from '../db/paging';
+import { readRows, toPage, type Page, type PageOrder } from '../db/paging';
 import type { Tables } from '../db/tables';
 import { charges, recordsOf, type Charge, type ClientBooks } from './clientBooks';
 
@@ -29,9 +30,10 @@ const NEWEST_FIRST: PageOrder = {
   direction: 'desc',
 };
 
-function entriesOf(
-  books: ClientBooks,
-): SelectQueryBuilder<Tables & { entries: EntryRow }, 'entries', object> {
+type Entries = SelectQueryBuilder<Tables & { entries: EntryRow }, 'entries', object>;
+
+/** Charges and payments apart: each has an index in this order, and their union would be sorted whole. */
+function entriesOf(books: ClientBooks): Entries[] {
   const charged = recordsOf(books, 'receivables').select([
     'id',
     'charged_at as at',
@@ -48,16 +50,32 @@ function entriesOf(
     sql<number>`-amount`.as('amount'),
     'receivable_id',
   ]);
-  return books.trx.selectFrom(charged.unionAll(paid).as('entries'));
+  return [books.trx.selectFrom(charged.as('entries')), books.trx.selectFrom(paid.as('entries'))];
 }
 
 /** Counted afresh for each page, so that a back-dated entry moves every balance after it. */
 async function balanceAfter(books: ClientBooks, { at, is_payment, seq }: EntryRow): Promise<bigint> {
-  const { balance } = await entriesOf(books)
-    .select(exactSum('amount').as('balance'))
-    .where(sql<SqlBool>`(at, is_payment, seq) <= (${at}, ${is_payment}, ${seq})`)
-    .executeTakeFirstOrThrow();
-  return BigInt(balance);
+  const sums = await Promise.all(
+    entriesOf(books).map((entries) =>
+      entries
+        .select(exactSum('amount').as('total'))
+        .where(sql<SqlBool>`(at, is_payment, seq) <= (${at}, ${is_payment}, ${seq})`)
+        .executeTakeFirstOrThrow(),
+    ),
+  );
+  return sum(sums.map(({ total }) => BigInt(total)));
+}
+
+async function readEntries(
+  books: ClientBooks,
+  cursor: string | undefined,
+  size: number,
+): Promise<Page<EntryRow>> {
+  const found = await Promise.all(
+    entriesOf(books).map((entries) => readRows(entries.selectAll('entries'), NEWEST_FIRST, cursor, size + 1)),
+  );
+  const merged = found.flat().sort((a, b) => b.at - a.at || b.is_payment - a.is_payment || b.seq - a.seq);
+  return toPage(merged, NEWEST_FIRST, size);
 }
 
 async function chargesBehind(books: ClientBooks, entries: readonly EntryRow[]): Promise<Map<string, Charge>> {
@@ -69,13 +87,8 @@ async function chargesBehind(books: ClientBooks, entries: readonly EntryRow[]): 
 }
 
 /** Newest first, each with the balance that it left. */
-export async function readLines(books: ClientBooks, cursor?: string, size?: number): Promise<Page<Line>> {
-  const { items, nextCursor } = await readPage(
-    entriesOf(books).selectAll('entries'),
-    NEWEST_FIRST,
-    cursor,
-    size,
-  );
+export async function readLines(books: ClientBooks, cursor?: string, size = PAGE_SIZE): Promise<Page<Line>> {
+  const { items, nextCursor } = await readEntries(books, cursor, size);
   const behind = await chargesBehind(books, items);
   let balance = items[0] ? await balanceAfter(books, items[0]) : 0n;
   const lines = items.map((entry) => {
