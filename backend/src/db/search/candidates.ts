@@ -20,6 +20,8 @@ export interface Candidates {
   from: number;
 }
 
+const SPANS_PER_BATCH = 4;
+
 /** A query that gives rows newest first. `latest` is a time that the row is not after. */
 type NewestRows = RawBuilder<{ seq: number; latest: number }>;
 
@@ -33,25 +35,46 @@ export function clientsNamed(companyId: string, search: string): RawBuilder<{ id
     where clients.company_id = ${companyId} and ${holdsText('clients.search', search)}`;
 }
 
-/** Goes back through the spans that hold rows, and stops at the one that fills the limit. */
-function byTextOnPostgres(listing: Listing, { search, range, limit }: Lookup): NewestRows {
-  const table = sql.table(listing.table);
+/** The spans that hold rows of the range, in batches. Both are in order, newest first. */
+function spanBatches(listing: Listing, range: Range): RawBuilder<{ starts: number[]; keys: string[] }> {
   const at = timeOf(listing);
   const lastSpan = (condition: RawBuilder<unknown>): RawBuilder<number> =>
-    sql`(select ${spanStart(at)} from ${table} where ${condition} order by ${at} desc limit 1)`;
-  const inSpan = sql`${spanKey(sql.ref('company_id'), at)} @> ${spanKey(sql.val(listing.companyId), sql.ref('spans.start'))}`;
+    sql`(select ${spanStart(at)} from ${sql.table(listing.table)} where ${condition} order by ${at} desc limit 1)`;
+  const key = spanKey(sql.val(listing.companyId), sql.ref('start'));
   return sql`
-    with recursive spans (start) as (
-      select ${lastSpan(inRange(listing, range))}
+    with recursive spans (start, position) as (
+      select ${lastSpan(inRange(listing, range))}, 0
       union all
-      select ${lastSpan(sql`${ofCompany(listing)} and ${at} < start`)}
+      select ${lastSpan(sql`${ofCompany(listing)} and ${at} < start`)}, position + 1
       from spans where start > ${range.from}
     )
-    select matches.* from spans, lateral (
-      select seq, ${at} as latest from ${table}
-      where ${inSpan} and ${holdsText('search', search)} and ${asFilter(inRange(listing, range))}
-      order by latest desc limit ${limit}
-    ) as matches where spans.start is not null limit ${limit}`;
+    select array_agg(start order by start desc) as starts, array_agg(${key}[1]) as keys
+    from spans where start is not null
+    group by position / ${sql.lit(SPANS_PER_BATCH)} order by max(start) desc`;
+}
+
+/**
+ * Goes back through the spans, and stops at the one that fills the limit. Each visit to the index is
+ * slow to start, so a batch of spans is asked at once, and span by span only if it has too many matches.
+ */
+function byTextOnPostgres(listing: Listing, { search, range, limit }: Lookup): NewestRows {
+  const rowKey = spanKey(sql.ref('company_id'), timeOf(listing));
+  const matchesIn = (keys: RawBuilder<unknown>): NewestRows => sql`
+    select seq, ${timeOf(listing)} as latest from ${sql.table(listing.table)}
+    where ${rowKey} && ${keys} and ${holdsText('search', search)} and ${asFilter(inRange(listing, range))}`;
+  const newest = sql`order by latest desc limit ${limit}`;
+  const inSpan = matchesIn(spanKey(sql.val(listing.companyId), sql.ref('span.start')));
+  const isCrowded = sql`(select count(*) from sample) = ${limit}`;
+  // A limit that the planner could see would tempt it to scan the table.
+  return sql`
+    select matches.* from (${spanBatches(listing, range)}) as batch, lateral (
+      with in_batch as materialized (${matchesIn(sql.ref('batch.keys'))}),
+        sample as (select * from in_batch limit ${limit})
+      (select * from sample where not ${isCrowded} ${newest})
+      union all
+      select own.* from unnest(batch.starts) as span (start), lateral (${inSpan} ${newest}) as own
+      where ${isCrowded}
+    ) as matches limit ${limit}`;
 }
 
 function byTextOnSqlite({ companyId, table }: Listing, { search, range, limit }: Lookup): NewestRows {
