@@ -9,8 +9,8 @@ import { fromRoot, readJson } from './root.js';
 
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'scripts/lib/targets.js', 'contract/src'];
 
-/** Node takes a third of a second to load their hundreds of files. The last must share our zod. */
-const BUNDLED_LIBRARIES = ['kysely', 'zod', 'fastify-type-provider-zod'];
+/** Node takes a third of a second to load these by itself. The last must share our zod. */
+const BUNDLED_LIBRARIES = ['kysely', 'moment', 'moment-timezone', 'zod', 'fastify-type-provider-zod'];
 
 const APP = {
   sources: [
