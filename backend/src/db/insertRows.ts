@@ -6,10 +6,16 @@ import type { Tables } from './tables';
 /** Rows without their company. Each has the same columns, holding text, whole numbers or null. */
 type Rows = readonly Record<string, unknown>[];
 
+function isSameInAll(rows: Rows, column: string): boolean {
+  const first = rows[0]?.[column];
+  return rows.every((row) => row[column] === first);
+}
+
 function valueOf(rows: Rows, column: string, position: number): RawBuilder<unknown> {
-  const example = rows.find((row) => row[column] !== null);
-  if (!example) return sql`null`;
-  return typeof example[column] === 'string' ? textAt(position) : integerAt(position);
+  const example = rows.find((row) => row[column] !== null)?.[column];
+  if (example === undefined) return sql`null`;
+  if (typeof example === 'string') return position < 0 ? sql`cast(${example} as text)` : textAt(position);
+  return position < 0 ? sql`cast(${example} as bigint)` : integerAt(position);
 }
 
 /**
@@ -24,10 +30,12 @@ export async function insertRows(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const items = rows.map((row) => columns.map((column) => row[column]));
+  // A value that all rows share is sent once.
+  const varying = columns.filter((column) => !isSameInAll(rows, column));
+  const items = rows.map((row) => varying.map((column) => row[column]));
   // Without "where true", SQLite reads "on conflict" as the start of a join condition.
   await sql`
     insert into ${sql.table(table)} (company_id, ${sql.join(columns.map((column) => sql.ref(column)))})
-    select ${company.id}, ${sql.join(columns.map((column, position) => valueOf(rows, column, position)))}
+    select ${company.id}, ${sql.join(columns.map((column) => valueOf(rows, column, varying.indexOf(column))))}
     from ${database.jsonRows(items)} as item where true ${onConflict}`.execute(trx);
 }

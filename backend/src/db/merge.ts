@@ -1,8 +1,8 @@
 import type { BatchOutcome } from '@sales-dashboard/contract/fields';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { CompanyTransaction } from './database';
-import { isAmong } from './expressions';
 import { insertRows } from './insertRows';
+import { rowsWithIds } from './rowsWithIds';
 import { SEARCHED_TABLES, type SearchedTable } from './search/searchedTables';
 import type { Tables } from './tables';
 import type { RecordColumns } from './tables/columns';
@@ -29,29 +29,36 @@ function sameValues<Row extends object>(before: Row, after: Row): boolean {
 }
 
 async function readStored<Table extends RecordTable>(
-  { database, trx, company }: CompanyTransaction,
+  write: CompanyTransaction,
   table: Table,
   ids: string[],
 ): Promise<Map<string, Stored<Table>>> {
-  const { rows } = await sql<Selectable<RecordColumns>>`
-    select * from ${sql.table(table)} where ${isAmong(database, company.id, 'id', ids)}`.execute(trx);
-  return new Map(rows.map(({ seq: _seq, company_id: _company, ...row }) => [row.id, row as Stored<Table>]));
+  const rows = await rowsWithIds<RecordTable>(write, table, ids);
+  return new Map(
+    rows.map(({ seq: _seq, company_id: _company, ...row }) => [row.id, row as unknown as Stored<Table>]),
+  );
+}
+
+function replacing(row: object): RawBuilder<unknown> {
+  const updates = Object.keys(row)
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`);
+  return sql`on conflict (company_id, id) do update set ${sql.join(updates)}`;
 }
 
 async function store(
   write: CompanyTransaction,
   table: RecordTable,
-  rows: Record<string, unknown>[],
+  changes: readonly Change<Record<string, unknown>>[],
 ): Promise<void> {
+  const rows = changes.map(({ after }) => after);
   // SQLite's search index takes rows four times as fast in order of time.
   if (table in SEARCHED_TABLES) {
     const { at } = SEARCHED_TABLES[table as SearchedTable];
     rows.sort((one, other) => Number(one[at]) - Number(other[at]));
   }
-  const updates = Object.keys(rows[0] ?? {})
-    .filter((column) => column !== 'id')
-    .map((column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`);
-  await insertRows(write, table, rows, sql`on conflict (company_id, id) do update set ${sql.join(updates)}`);
+  const update = changes.find(({ before }) => before);
+  await insertRows(write, table, rows, update && replacing(update.after));
 }
 
 /**
@@ -77,11 +84,7 @@ export async function mergeRecords<Table extends RecordTable, Incoming extends {
     });
   });
   const changes = [...latest.values()].filter(({ before, after }) => !before || !sameValues(before, after));
-  await store(
-    write,
-    table,
-    changes.map(({ after }) => after),
-  );
+  await store(write, table, changes);
 
   const updated = changes.filter(({ before }) => before).length;
   return {

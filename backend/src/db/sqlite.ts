@@ -10,6 +10,8 @@ export const IN_MEMORY = ':memory:';
 const POLL_MS = 200;
 /** The journal grows during a long read, such as a backup, and shrinks to this afterwards. */
 const KEPT_JOURNAL_BYTES = 64 * 1024 * 1024;
+/** Half of that. One batch with random ids fills the default of 1,000, and its pages are then written twice. */
+const CHECKPOINT_PAGES = 8000;
 
 /** SQLite gives its journal files the mode of the database file. */
 function makePrivate(file: string): void {
@@ -19,14 +21,20 @@ function makePrivate(file: string): void {
   else writeFileSync(file, '', { flag: 'a', mode: 0o600 });
 }
 
-export function connectSqlite(file: string): Database {
+/** The file with the server's settings, and nothing else. */
+export function openSqliteFile(file: string): BetterSqlite.Database {
   if (file !== IN_MEMORY) makePrivate(file);
   const connection = new BetterSqlite(file, { timeout: LOCK_WAIT_MS });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma(`journal_size_limit = ${KEPT_JOURNAL_BYTES}`);
+  connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  return connection;
+}
 
+export function connectSqlite(file: string): Database {
+  const connection = openSqliteFile(file);
   const query = new Kysely<Tables>({ dialect: sharedFileDialect(connection) });
   const listeners: ChangeListener[] = [];
   const polls: NodeJS.Timeout[] = [];
