@@ -30,6 +30,11 @@ describe('ordinary forms give what the clean file gives', () => {
   const dated = (first, second) =>
     SEMICOLONS.replace('2025-03-01 09:05', first).replace('2025-03-28 18:30', second);
   const priced = (first, second) => SEMICOLONS.replace('1250.50', first).replace('-33.62', second);
+  const WITH_TAXES = priced('1250,50', '-33,62')
+    .replace('Store', 'Store;Tax;Tip;Fee')
+    .replaceAll('Théâtre', 'Théâtre;0,10;0,20;0,30');
+  const [HEADER, ...ROWS] = CLEAN.split('\n');
+  const quoted = (line) => `"${line.replaceAll(',', '","')}"`;
 
   test.each(
     Object.entries({
@@ -39,6 +44,20 @@ describe('ordinary forms give what the clean file gives', () => {
       'a BOM and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
       'CR alone': CLEAN.replaceAll('\n', '\r'),
       'LF, then CRLF': CLEAN.replaceAll('Théâtre\n', 'Théâtre\r\n'),
+      'CRLF, then LF': CLEAN.replace('\n', '\r\n').replace('Théâtre\n', 'Théâtre\r\n'),
+      'a CRLF header alone': CLEAN.replace('\n', '\r\n'),
+      'two quoted exports joined, each with a BOM': ['\r\n', '\n']
+        .map((end, index) => `\ufeff${quoted(HEADER)}${end}${quoted(ROWS[index])}${end}`)
+        .join(''),
+      'a title over decimal commas': `Sales\n${WITH_TAXES}`,
+      'a title with commas over decimal commas': `Sales, March, 2025\n\n${WITH_TAXES}Exported by the till\n`,
+      'a long title over tabs': `${'Sales; all tills, all days\n'.repeat(12)}${WITH_TAXES.replaceAll(';', '\t')}`,
+      'a title with semicolons over commas': `Sales; March; all tills; net; USD\n${CLEAN}`,
+      'a column name on two lines': `Sales\n${WITH_TAXES.replace('Payment method', '"Payment\nmethod"')}`,
+      'commas in a column name': SEMICOLONS.replace(
+        'Total',
+        'Total (net, paid, all tills, all days, no tips)',
+      ),
       'UTF-16': iconv.encode(CLEAN, 'utf-16le', { addBOM: true }),
       'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
       'a title and empty rows': `Sales report\nMarch 2025\n\n${CLEAN.replace('\n', '\n,,,\n\n')}`,
@@ -116,7 +135,7 @@ describe('a convention holds for a whole column', () => {
     ['date,price,qty\n2025-03-01,4,2\n', { map: { total: 'price' } }, '2025-03-01T00:00 400 other'],
     ['date,total,status\n2025-03-01,1,Odd\n', { status: { Odd: 'voided' } }, '2025-03-01T00:00 100 voided'],
     [
-      `Sales\n\nDate;Tax;Tip;Fee;Total;Till\n${'2025-03-01;0,10;0,20;0,30;1,50;A\n'.repeat(9)}`,
+      'Sales\nDate;Total (net, paid, no tips)\n2025-03-01;1,50\n',
       { delimiter: 'semicolon' },
       '2025-03-01T00:00 150 other',
     ],
@@ -125,6 +144,26 @@ describe('a convention holds for a whole column', () => {
   ])('%j raises a question, which %j answers', async (file, choice, first) => {
     expect((await check(file)).question.answers).toContainEqual({ label: expect.any(String), choice });
     expect((await imported(file, choice)).sales[0]).toBe(first);
+  });
+
+  test('a title does not hide the separator of columns with unusual names', async () => {
+    const file = `Sales\nWhen;Levy;Extra;Took;Desk\n${'2025-03-01;0,10;0,20;1,50;A\n'.repeat(9)}`;
+    expect((await check(file)).question.answers.map(({ label }) => label)).toEqual([
+      'Levy',
+      'Extra',
+      'Took',
+      'Desk',
+    ]);
+  });
+
+  test('line endings may change far down, and those inside quotes are kept', async () => {
+    const rows = (end) => `2025-03-01,1,"a\r\nb"${end}2025-03-02,2,'-7${end}`.repeat(1000);
+    const { sales } = await imported(`date,total,store\r\n${rows('\r\n')}${rows('\n')}`);
+    expect(sales).toHaveLength(4000);
+    expect([...new Set(sales)]).toEqual([
+      '2025-03-01T00:00 100 other a\r\nb',
+      '2025-03-02T00:00 200 other -7',
+    ]);
   });
 
   test('an encoding that is named is used', async () => {
@@ -250,8 +289,8 @@ describe('what cannot be read is named', () => {
     expect((await check(file, options)).message).toContain(cause),
   );
 
-  test('rows that LF joins in a CRLF file are refused, not lost', async () => {
-    expect((await check('date,total\r\n2025-03-01,1\n2025-03-02,2\n')).first).toMatchObject([{ line: 2 }]);
+  test('rows that CR alone joins in an LF file are refused, not lost', async () => {
+    expect((await check('date,total\n2025-03-01,1\r2025-03-02,2\n')).first).toMatchObject([{ line: 2 }]);
   });
 
   test('a workbook whose dates were half converted', async () => {

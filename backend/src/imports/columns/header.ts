@@ -23,10 +23,12 @@ export interface Header {
   known: number;
 }
 
-const MAX_ROWS_ABOVE = 50;
+export const MAX_ROWS_ABOVE = 50;
 const MAX_COLUMNS = 1000;
 
-function headerOf(table: Table, row: Row, choices: ImportChoices): Header {
+type HeaderRow = Omit<Header, 'table'>;
+
+function headerOf(row: Row, choices: ImportChoices): HeaderRow {
   const names = row.cells.slice(0, MAX_COLUMNS).map((cell) => shown(textOf(cell)));
   const columns = names.map((name, index) => ({
     index,
@@ -37,7 +39,7 @@ function headerOf(table: Table, row: Row, choices: ImportChoices): Header {
   const known = IMPORT_FIELDS.filter((field) =>
     [wordOf(choices.map?.[field] ?? ''), ...USUAL_NAMES[field].flat()].some((word) => present.has(word)),
   );
-  return { table, row, columns, known: known.length };
+  return { row, columns, known: known.length };
 }
 
 async function topRows(table: Table): Promise<Row[]> {
@@ -58,10 +60,10 @@ function holdsDate({ cells }: Row): boolean {
 }
 
 /** The row that names the most fields. Where none names two, the widest row of words. */
-function headerAmong(table: Table, top: readonly Row[], choices: ImportChoices): Header | undefined {
+export function headerAmong(top: readonly Row[], choices: ImportChoices): HeaderRow | undefined {
   const headers = top
     .filter((row) => widthOf(row) > 1 && !holdsDate(row))
-    .map((row) => headerOf(table, row, choices));
+    .map((row) => headerOf(row, choices));
   const [best] = headers.toSorted((one, other) => other.known - one.known);
   if (best && best.known > 1) return best;
   return headers
@@ -79,8 +81,8 @@ export async function findHeader(tables: readonly Table[], choices: ImportChoice
   for (const table of chosen) {
     const top = await topRows(table);
     isSplit ||= table.sheet !== undefined || top.some((row) => widthOf(row) > 1 && holdsDate(row));
-    const header = headerAmong(table, top, choices);
-    if (header) headers.push(header);
+    const header = headerAmong(top, choices);
+    if (header) headers.push({ ...header, table });
   }
   const likely = headers.filter(({ known }) => known > 1);
   const candidates = likely.length > 0 ? likely : headers;

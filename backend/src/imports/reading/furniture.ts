@@ -19,7 +19,8 @@ export function furnitureIn({ cells }: Row, { header, fields }: Plan): string | 
   const date = texts[fields.paidAt.index] ?? '';
   if (readDate(date)) return undefined;
 
-  if (header.row.cells.every((cell, index) => textOf(cell) === (texts[index] ?? '')))
+  // Where two files were joined, a byte order mark keeps the quotes on the second header's first name.
+  if (header.row.cells.every((cell, index) => wordOf(textOf(cell)) === wordOf(texts[index] ?? '')))
     return 'Repeated header';
   const labels = date === '' ? [...texts, first.split(' ')[0]] : [date, date.split(' ')[0]];
   if (labels.some((label) => label && isTotalLabel(label))) return 'Totals row';

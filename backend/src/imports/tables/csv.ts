@@ -1,16 +1,26 @@
 import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { headerAmong, MAX_ROWS_ABOVE } from '../columns/header';
 import { badFile } from '../stops';
 import type { Cell, Chunk, Row, TableFile } from './table';
 
 export const MAX_ROW_LENGTH = 100_000;
-const ENCODING_SAMPLE_BYTES = 256 * 1024;
+const SAMPLE_BYTES = 256 * 1024;
 const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = { comma: ',', semicolon: ';', tab: '\t', pipe: '|' };
+/** Of two that split a line equally well, the first is taken. Commas are also found in amounts and names. */
+const GUESSING = { delimitersToGuess: [';', '\t', ',', '|'], preview: 1 };
+
+interface Dialect {
+  encoding: string;
+  delimiter: string;
+  newline: '\n' | '\r';
+}
 
 function linesIn(cells: readonly string[]): number {
   let lines = 1;
@@ -28,7 +38,7 @@ function tooLong(line: number): Error {
   );
 }
 
-function readChunks(path: string, size: number, encoding: string, delimiter: string | undefined): Readable {
+function readChunks(path: string, size: number, { encoding, delimiter, newline }: Dialect): Readable {
   const bytes = createReadStream(path, { highWaterMark: CHUNK_BYTES });
   const text = iconv.decodeStream(encoding);
   const chunks = new Readable({ objectMode: true, highWaterMark: 1, read: () => text.resume() });
@@ -40,9 +50,10 @@ function readChunks(path: string, size: number, encoding: string, delimiter: str
   text.on('data', (piece: string) => (received += piece.length));
   Papa.parse<string[]>(text, {
     delimiter,
-    delimitersToGuess: Object.values(DELIMITERS),
+    newline,
     chunk({ data, errors, meta }) {
       const rows = data.map((cells): Row => {
+        if (cells.at(-1)?.endsWith('\r')) cells.push(cells.pop()?.slice(0, -1) ?? '');
         const row = { line, cells };
         if (lengthOf(cells) > MAX_ROW_LENGTH) throw tooLong(line);
         line += linesIn(cells);
@@ -61,8 +72,22 @@ function readChunks(path: string, size: number, encoding: string, delimiter: str
   return chunks;
 }
 
-export async function openCsv(path: string, size: number, choices: ImportChoices): Promise<TableFile> {
-  const named = choices.encoding ?? (await chardet.detectFile(path, { sampleSize: ENCODING_SAMPLE_BYTES }));
+/** A title above the table would mislead the parser, so it is shown the line of column names alone. */
+function delimiterOf(sample: string, newline: string, choices: ImportChoices): string {
+  const lines = sample
+    .split(newline)
+    .filter((line) => line.trim())
+    .slice(0, MAX_ROWS_ABOVE);
+  const top = lines.map((text, line) => ({
+    line,
+    cells: Papa.parse<string[]>(text.trimEnd(), GUESSING).data[0] ?? [],
+  }));
+  return Papa.parse(lines[headerAmong(top, choices)?.row.line ?? -1] ?? sample, GUESSING).meta.delimiter;
+}
+
+async function dialectOf(path: string, choices: ImportChoices): Promise<Dialect> {
+  const bytes = await buffer(createReadStream(path, { end: SAMPLE_BYTES - 1 }));
+  const named = choices.encoding ?? chardet.detect(bytes);
   // "ASCII" says only that the sample had no other bytes.
   const encoding = named === 'ASCII' ? 'utf-8' : named;
   if (!encoding || !iconv.encodingExists(encoding)) {
@@ -70,6 +95,14 @@ export async function openCsv(path: string, size: number, choices: ImportChoices
       `Text in the encoding "${encoding}" cannot be read. Save the file as UTF-8 CSV or as xlsx.`,
     );
   }
-  const delimiter = choices.delimiter && DELIMITERS[choices.delimiter];
-  return { tables: [{ read: () => readChunks(path, size, encoding, delimiter) }], close() {} };
+  const sample = iconv.decode(bytes, encoding);
+  // LF ends the lines of a CRLF file too, so a file may have both. A row's last CR is then dropped.
+  const newline = Papa.parse(sample, GUESSING).meta.linebreak === '\r' ? '\r' : '\n';
+  const delimiter = choices.delimiter ? DELIMITERS[choices.delimiter] : delimiterOf(sample, newline, choices);
+  return { encoding, delimiter, newline };
+}
+
+export async function openCsv(path: string, size: number, choices: ImportChoices): Promise<TableFile> {
+  const dialect = await dialectOf(path, choices);
+  return { tables: [{ read: () => readChunks(path, size, dialect) }], close() {} };
 }
