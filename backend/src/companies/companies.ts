@@ -4,6 +4,7 @@ import { findZone, namedZone } from '@sales-dashboard/contract/namedZone';
 import { z } from 'zod';
 import { checked } from '../checks';
 import type { Queries } from '../db/database';
+import { UNKNOWN_ZONE } from '../http/requestedZone';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { conflict } from '../refusal';
 
@@ -17,7 +18,7 @@ const newCompany = z.object({
     .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'Use an ISO 4217 code, such as EUR'),
   timezone: z
     .string()
-    .refine((name) => findZone(name) !== null, 'Use an IANA time zone, such as Europe/Kyiv')
+    .refine((name) => findZone(name) !== null, UNKNOWN_ZONE)
     .transform((name) => namedZone(name).name),
 });
 

@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Zone } from '@sales-dashboard/contract/calendar';
-import { findZone, namedZone } from '@sales-dashboard/contract/namedZone';
+import { namedZone } from '@sales-dashboard/contract/namedZone';
 import type { FileCheck, ImportChoices } from '@sales-dashboard/contract/routes/imports';
-import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import type { Database } from '../db/database';
 import { inChunks } from '../db/expressions';
+import { requestedZone } from '../http/requestedZone';
 import type { CompanyRow } from '../ledger/companyWrite';
-import { invalid } from '../refusal';
+import type { SaleToSave } from '../sales';
 import { findHeader } from './columns/header';
 import { describeColumns, planColumns, type Plan } from './columns/plan';
 import { Matcher } from './matching';
@@ -33,16 +33,14 @@ export interface FileJob {
 }
 
 /** Takes the sales that have to be written. They count only if the whole file turns out to be good. */
-export type Keep = (sales: IncomingSale[]) => Promise<void>;
+export type Keep = (sales: SaleToSave[]) => Promise<void>;
 
 const MATCHED_AT_ONCE = 1000;
 
 function zoneFor({ company, choices }: FileJob, { fields }: Plan): Zone {
   const namesUtc = [fields.paidAt, fields.time].some((column) => /\b(utc|gmt)\W*$/i.test(column?.name ?? ''));
-  if (!choices.timezone) return namedZone(namesUtc ? 'UTC' : company.timezone);
-  const zone = findZone(choices.timezone);
-  if (!zone) throw invalid({ timezone: 'Use an IANA time zone, such as Europe/Kyiv' });
-  return zone;
+  if (choices.timezone) return requestedZone(choices.timezone, 'timezone');
+  return namedZone(namesUtc ? 'UTC' : company.timezone);
 }
 
 async function rulesFor(job: FileJob, tables: readonly Table[]): Promise<ReadingRules> {

@@ -3,14 +3,12 @@ import { basename } from 'node:path';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@sales-dashboard/contract/paymentMethods';
 import { importChoices, type FileCheck } from '@sales-dashboard/contract/routes/imports';
 import type { Tally } from '@sales-dashboard/contract/routes/sales';
-import { SingleBar } from 'cli-progress';
 import { checked } from '../checks';
 import { findCompany } from '../companies';
 import type { Database } from '../db/database';
 import type { CompanyRow } from '../ledger/companyWrite';
 import { notFound } from '../refusal';
 import { checkFile } from './checkFile';
-import { exportSales } from './exportSales';
 import { finishImport, finishImports } from './jobs/finishing';
 import { listImports, startUndo } from './jobs/pastImports';
 import { BATCH_SIZES, stageImport } from './jobs/staging';
@@ -21,6 +19,7 @@ const BAR_AFTER_MS = 1000;
 
 /** Shows a bar on standard error, once the work has gone on long enough to want one. */
 async function withBar<T>(label: string, work: (show: (fraction: number) => void) => Promise<T>): Promise<T> {
+  const { SingleBar } = await import('cli-progress');
   const bar = new SingleBar({ format: `${label} [{bar}] {percentage}%`, noTTYOutput: true, linewrap: true });
   const started = Date.now();
   try {
@@ -118,6 +117,7 @@ export async function exportSalesCommand(
   path?: string,
 ): Promise<void> {
   const company = await settledCompany(database, companyId);
+  const { exportSales } = await import('./exportSales');
   const output = path ? createWriteStream(path, { mode: 0o600 }) : process.stdout;
   await exportSales(database, company, output).catch((error: NodeJS.ErrnoException) => {
     // A reader such as `head` has had all that it wants.

@@ -154,3 +154,24 @@ test('an upload must be a file, within the size limit', async () => {
   });
   expect([reply.statusCode, reply.json().message]).toEqual([413, expect.stringContaining('500 MB')]);
 });
+
+test('a file in no order of time is written whole, and matches itself', async () => {
+  const shop = await Shop.open(server);
+  // 7,919 is a prime, so each of 6,000 hours comes once. The rows in order are staged between the others.
+  const rowAt = (hour) => `${new Date(Date.UTC(2024, 0, 1, hour)).toISOString()},${hour + 1},cash`;
+  const scattered = Array.from({ length: 6000 }, (_, index) => rowAt((index * 7919) % 6000));
+  const ordered = Array.from({ length: 450 }, (_, index) => rowAt(6000 + index));
+  const contents = plain(...scattered.toSpliced(3000, 0, ...ordered));
+  expect((await shop.import(contents)).import.toWrite).toBe(6450);
+  expect(await shop.figures()).toMatchObject({ count: 6450, total: `${(6450 * 6451) / 2}.00` });
+  expect(await outcomeOf(shop, contents)).toEqual({ added: 0, updated: 0, unchanged: 6450 });
+});
+
+test('ids made from a row stay as version 1.0.0 made them', async () => {
+  const shop = await Shop.open(server);
+  await shop.import(numbered('2025-03-01 10:00,2,cash,A'));
+  const { query } = server.database;
+  expect(
+    await query.selectFrom('sales').select('id').where('company_id', '=', shop.company.id).execute(),
+  ).toEqual([{ id: 'im7q16ps0-058f7f329ea9' }]);
+});

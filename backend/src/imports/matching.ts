@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { toDecimal } from '@sales-dashboard/contract/money';
-import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
-import { integerAt, isAmong } from '../db/expressions';
+import { integerAt } from '../db/expressions';
+import { rowsWithIds } from '../db/rowsWithIds';
 import type { CompanyRow } from '../ledger/companyWrite';
-import type { StoredSale } from '../sales';
+import type { SaleToSave, StoredSale } from '../sales';
 import type { FileSale } from './reading/fileSales';
 import { fingerprint, Occurrences } from './reading/occurrences';
 
@@ -14,7 +13,7 @@ export interface Match {
   /** The stored sale that it is. */
   stored: StoredSale | undefined;
   /** What has to be saved, unless the stored sale is right as it is. */
-  write: IncomingSale | undefined;
+  write: SaleToSave | undefined;
 }
 
 function agree(given: string | undefined, stored: string | null): boolean {
@@ -57,8 +56,9 @@ export class Matcher {
 
   async match(sales: readonly FileSale[]): Promise<Match[]> {
     const ids = sales.map(({ id }) => id);
-    const withIds = await this.storedWhere(isAmong(this.database, this.company.id, 'id', ids));
-    const byId = new Map(withIds.map((stored) => [stored.id, stored]));
+    const { database, company } = this;
+    const withIds = await rowsWithIds({ database, trx: database.query, company }, 'sales', ids);
+    const byId = new Map<string, StoredSale>(withIds.map((stored) => [stored.id, stored]));
     const known = sales.map(({ id, idSource }) => {
       const stored = byId.get(id);
       return stored && (this.claim(stored) || idSource !== 'made') ? stored : undefined;
@@ -85,9 +85,8 @@ export class Matcher {
     return index < 0 ? undefined : candidates.splice(index, 1)[0];
   }
 
-  private writeFor(id: string, sale: FileSale, stored: StoredSale | undefined): IncomingSale | undefined {
-    const { paidAt, method, number, clientId, userId, location, voided, idSource } = sale;
-    const total = toDecimal(sale.total, this.company.scale);
+  private writeFor(id: string, sale: FileSale, stored: StoredSale | undefined): SaleToSave | undefined {
+    const { paidAt, total, method, number, clientId, userId, location, voided, idSource } = sale;
     if (stored) {
       const voids = voided && stored.bucket !== 'voided';
       if (idSource === 'made') {
@@ -109,10 +108,6 @@ export class Matcher {
       location,
       voided: voided || undefined,
     };
-  }
-
-  private storedWhere(condition: Expression<SqlBool>): Promise<StoredSale[]> {
-    return this.database.query.selectFrom('sales').selectAll().where(condition).execute();
   }
 
   /** Most files cover a period that is new, where one look saves a look for each sale. */
@@ -137,9 +132,13 @@ export class Matcher {
       sql`${integerAt(0)} from ${this.database.jsonRows(Array.from(new Set(values), (value) => [value]))} as item`;
     const times = items(sales.map(({ paidAt }) => paidAt));
     const totals = items(sales.map(({ total }) => Number(total)));
-    const rows = await this.storedWhere(
-      sql`(company_id, paid_at) in (select cast(${this.company.id} as text), ${times}) and total in (select ${totals})`,
-    );
+    const rows = await this.database.query
+      .selectFrom('sales')
+      .selectAll()
+      .where(
+        sql<SqlBool>`(company_id, paid_at) in (select cast(${this.company.id} as text), ${times}) and total in (select ${totals})`,
+      )
+      .execute();
 
     const found = new Map<string, StoredSale[]>();
     for (const stored of rows) {

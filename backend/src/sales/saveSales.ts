@@ -1,4 +1,4 @@
-import { QUANTITY_SCALE } from '@sales-dashboard/contract/money';
+import { QUANTITY_SCALE, type Minor } from '@sales-dashboard/contract/money';
 import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import { foldForSearch } from '@sales-dashboard/contract/searchText';
 import { storedAmount } from '../checks';
@@ -13,16 +13,21 @@ import type { Entry } from '../ledger/postings';
 
 export type StoredSale = Stored<'sales'>;
 
+/** A till's total is still a decimal. An import has already read its own into minor units. */
+export interface SaleToSave extends Omit<IncomingSale, 'total'> {
+  total: string | Minor;
+}
+
 export function saleEntry(sale: Pick<StoredSale, 'bucket' | 'paid_at' | 'total'>): Entry {
   return { bucket: sale.bucket, at: sale.paid_at, amount: sale.total };
 }
 
-function bucketOf(sale: IncomingSale, total: number, stored: StoredSale | undefined): SaleBucket {
+function bucketOf(sale: SaleToSave, total: number, stored: StoredSale | undefined): SaleBucket {
   // Voiding is final, so a late re-send cannot bring a sale back.
   return saleBucket(sale.paymentMethod, total, sale.voided || stored?.bucket === 'voided');
 }
 
-async function replaceLines(write: CompanyWrite, sales: readonly IncomingSale[]): Promise<void> {
+async function replaceLines(write: CompanyWrite, sales: readonly SaleToSave[]): Promise<void> {
   const { database, trx, company } = write;
   const rowsBySale = new Map<string, Omit<Tables['sale_lines'], 'company_id'>[]>();
   sales.forEach(({ id, lines }, index) => {
@@ -47,11 +52,14 @@ async function replaceLines(write: CompanyWrite, sales: readonly IncomingSale[])
 /** Adds or updates sales, with their totals. Those that an import adds remember it. */
 export async function saveSales(
   write: CompanyWrite,
-  sales: readonly IncomingSale[],
+  sales: readonly SaleToSave[],
   importId: string | null = null,
 ): Promise<Merged<StoredSale>> {
   const merged = await mergeRecords(write, 'sales', sales, (sale, stored, index) => {
-    const total = storedAmount(sale.total, write.company.scale, `sales.${index}.total`);
+    const total =
+      typeof sale.total === 'string'
+        ? storedAmount(sale.total, write.company.scale, `sales.${index}.total`)
+        : Number(sale.total);
     const number = givenOrKept(sale.number, stored?.number);
     return {
       id: sale.id,

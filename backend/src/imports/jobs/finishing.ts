@@ -3,7 +3,7 @@ import { MINUTE } from '@sales-dashboard/contract/calendar';
 import type { Database } from '../../db/database';
 import { writeCompany } from '../../ledger/companyWrite';
 import type { ImportRow } from './pastImports';
-import { takeStep } from './steps';
+import { nextBatch, takeStep } from './steps';
 import { unflushed } from './unflushed';
 
 const UNFINISHED: ImportRow['status'][] = ['applying', 'undoing', 'dropping'];
@@ -19,17 +19,22 @@ interface Finishing {
 /** Works on an import, in short transactions, until it is written, undone or dropped. */
 export async function finishImport(
   database: Database,
-  { company_id, id }: ImportRow,
+  started: ImportRow,
   { signal, onStep }: Finishing = {},
 ): Promise<ImportRow | undefined> {
+  const { company_id, id } = started;
+  let last = started;
   for (;;) {
     signal?.throwIfAborted();
+    // The next batch is read while the lock is left free.
+    const gap = database.engine === 'sqlite' && setTimeout(GAP_MS);
+    const [batch] = await Promise.all([nextBatch(database.query, last), gap]);
     const row = await unflushed(database, (held) =>
-      writeCompany(held, company_id, (write) => takeStep(write, id)),
+      writeCompany(held, company_id, (write) => takeStep(write, id, batch)),
     );
     if (!row || !UNFINISHED.includes(row.status)) return row;
     onStep?.(row);
-    if (database.engine === 'sqlite') await setTimeout(GAP_MS);
+    last = row;
   }
 }
 

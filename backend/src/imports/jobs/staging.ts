@@ -1,24 +1,26 @@
 import { randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { FileCheck } from '@sales-dashboard/contract/routes/imports';
-import type { IncomingSale } from '@sales-dashboard/contract/routes/sales';
 import { writeCompany } from '../../ledger/companyWrite';
 import { conflict } from '../../refusal';
+import type { SaleToSave } from '../../sales';
 import { checkFile, type FileJob } from '../checkFile';
 import { shown } from '../stops';
 import type { ImportRow } from './pastImports';
 import { dropStaged, finishImports } from './finishing';
-import { pack } from './packedSales';
+import { isScattered, pack, regroupByTime } from './packedSales';
 import { unflushed } from './unflushed';
 
 /** The sales in one transaction. Inside a server every request waits behind it, not only those that write. */
-export const BATCH_SIZES = { command: 1500, server: 200 };
+export const BATCH_SIZES = { command: 2000, server: 200 };
 const BATCHES_SAVED_AT_ONCE = 2;
+const BATCHES_REGROUPED_AT_ONCE = 25;
 
 /** Keeps the sales of a file in the database, out of every figure, until the whole file has been checked. */
 class Stage {
   private row: ImportRow | undefined;
-  private waiting: IncomingSale[] = [];
+  private waiting: SaleToSave[] = [];
+  private scattered: string[] = [];
   private unsaved: string[] = [];
   private batches = 0;
   private count = 0;
@@ -28,16 +30,18 @@ class Stage {
     private readonly batchSize: number,
   ) {}
 
-  async keep(sales: readonly IncomingSale[]): Promise<void> {
+  async keep(sales: readonly SaleToSave[]): Promise<void> {
     this.waiting.push(...sales);
     while (this.waiting.length >= this.batchSize) this.closeBatch();
-    if (this.unsaved.length >= BATCHES_SAVED_AT_ONCE) await this.save();
+    if (this.scattered.length >= BATCHES_REGROUPED_AT_ONCE) this.regroup();
+    while (this.unsaved.length >= BATCHES_SAVED_AT_ONCE) await this.save();
   }
 
   /** From here on the import is bound to be finished. Null if it has nothing to write. */
   async accept(): Promise<ImportRow | null> {
     if (this.waiting.length > 0) this.closeBatch();
-    if (this.unsaved.length > 0) await this.save();
+    this.regroup();
+    while (this.unsaved.length > 0) await this.save();
     const { row, job } = this;
     if (!row) return null;
     const accepted = await writeCompany(job.database, job.company.id, ({ trx }) =>
@@ -60,8 +64,12 @@ class Stage {
 
   private closeBatch(): void {
     const sales = this.waiting.splice(0, this.batchSize);
-    this.unsaved.push(pack(sales));
+    (isScattered(sales) ? this.scattered : this.unsaved).push(pack(sales));
     this.count += sales.length;
+  }
+
+  private regroup(): void {
+    this.unsaved.push(...regroupByTime(this.scattered.splice(0), this.batchSize));
   }
 
   private async save(): Promise<void> {
@@ -83,7 +91,7 @@ class Stage {
 
     const { seq } = this.row;
     const batches = this.unsaved
-      .splice(0)
+      .splice(0, BATCHES_SAVED_AT_ONCE)
       .map((sales) => ({ import_seq: seq, position: this.batches++, sales }));
     await unflushed(database, ({ query }) =>
       query.transaction().execute(async (trx) => {

@@ -1,8 +1,9 @@
 import type { Updateable } from 'kysely';
+import type { Queries } from '../../db/database';
 import { isAmong } from '../../db/expressions';
 import type { Tables } from '../../db/tables';
 import type { CompanyWrite } from '../../ledger/companyWrite';
-import { saleEntry, saveSales } from '../../sales';
+import { saleEntry, saveSales, type SaleToSave } from '../../sales';
 import { unpack } from './packedSales';
 import type { ImportRow } from './pastImports';
 
@@ -10,6 +11,24 @@ const SALES_REMOVED_AT_ONCE = 500;
 const BATCHES_DROPPED_AT_ONCE = 25;
 
 type Progress = Pick<Updateable<Tables['imports']>, 'status' | 'added' | 'updated'>;
+
+interface Batch {
+  position: number;
+  sales: SaleToSave[];
+}
+
+/** The batch that an accepted import is to write next. Reading it needs no lock. */
+export async function nextBatch(query: Queries, { seq, status }: ImportRow): Promise<Batch | undefined> {
+  if (status !== 'applying') return undefined;
+  const batch = await query
+    .selectFrom('import_batches')
+    .select(['position', 'sales'])
+    .where('import_seq', '=', seq)
+    .orderBy('position')
+    .limit(1)
+    .executeTakeFirst();
+  return batch && { position: batch.position, sales: unpack(batch.sales) };
+}
 
 /** Removes the first staged batches, and says whether there were any. */
 async function dropBatches({ trx }: CompanyWrite, { seq }: ImportRow, count: number): Promise<boolean> {
@@ -27,18 +46,17 @@ async function dropBatches({ trx }: CompanyWrite, { seq }: ImportRow, count: num
   return numDeletedRows > 0n;
 }
 
-async function applyBatch(write: CompanyWrite, row: ImportRow): Promise<Progress> {
-  const batch = await write.trx
-    .selectFrom('import_batches')
-    .select('sales')
-    .where('import_seq', '=', row.seq)
-    .orderBy('position')
-    .limit(1)
-    .executeTakeFirst();
+async function applyBatch(write: CompanyWrite, row: ImportRow, batch: Batch | undefined): Promise<Progress> {
   if (!batch) return { status: 'done' };
+  const { numDeletedRows } = await write.trx
+    .deleteFrom('import_batches')
+    .where('import_seq', '=', row.seq)
+    .where('position', '=', batch.position)
+    .executeTakeFirstOrThrow();
+  // Another process has written it since it was read.
+  if (numDeletedRows === 0n) return {};
 
-  const { outcome } = await saveSales(write, unpack(batch.sales), row.id);
-  await dropBatches(write, row, 1);
+  const { outcome } = await saveSales(write, batch.sales, row.id);
   return { added: row.added + outcome.added, updated: row.updated + outcome.updated };
 }
 
@@ -72,7 +90,11 @@ async function undoBatch(write: CompanyWrite, row: ImportRow): Promise<Progress>
  * Does the next piece of whatever an import needs, and gives its row as it then is: undefined once it is
  * dropped. The company is locked, so any number of processes can take turns at one import.
  */
-export async function takeStep(write: CompanyWrite, id: string): Promise<ImportRow | undefined> {
+export async function takeStep(
+  write: CompanyWrite,
+  id: string,
+  readAhead: Batch | undefined,
+): Promise<ImportRow | undefined> {
   const { trx, company } = write;
   const row = await trx
     .selectFrom('imports')
@@ -88,7 +110,10 @@ export async function takeStep(write: CompanyWrite, id: string): Promise<ImportR
   }
   if (row?.status !== 'applying' && row?.status !== 'undoing') return row;
 
-  const progress = await (row.status === 'applying' ? applyBatch : undoBatch)(write, row);
+  const progress =
+    row.status === 'applying'
+      ? await applyBatch(write, row, readAhead ?? (await nextBatch(trx, row)))
+      : await undoBatch(write, row);
   return trx
     .updateTable('imports')
     .set({ ...progress, touched_at: Date.now() })

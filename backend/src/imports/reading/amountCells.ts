@@ -9,6 +9,7 @@ import { Doubt, shown, Unreadable } from '../stops';
 import { textOf, type Cell } from '../tables/table';
 import { readAmount, type DecimalMark } from '../values/amounts';
 import { currencyTest } from '../values/currencies';
+import { remembering } from '../values/words';
 
 export interface Amount {
   minor: Minor;
@@ -20,7 +21,7 @@ export function amountReader(
   { currency, scale }: Denomination,
   mark: DecimalMark | undefined,
 ): (cell: Cell, line: number) => Amount | Unreadable {
-  const isOurs = currencyTest(currency);
+  const isOurs = remembering(currencyTest(currency));
   const limit = 10n ** BigInt(MAX_WHOLE_DIGITS + scale);
 
   return (cell, line) => {

@@ -9,7 +9,7 @@ const WIDTH = 3;
 
 /** Counts fingerprints in 12 bytes each, about a tenth of what a Map would take. */
 export class Occurrences {
-  /** An open-addressed table of: high half, low half, count. */
+  /** An open-addressed table, a power of two long, of: high half, low half, count. */
   private slots = new Uint32Array(WIDTH * 1024);
   private size = 0;
 
@@ -26,7 +26,7 @@ export class Occurrences {
 
   private find(high: number, low: number): number {
     const { slots } = this;
-    let at = (low % (slots.length / WIDTH)) * WIDTH;
+    let at = (low & (slots.length / WIDTH - 1)) * WIDTH;
     while (slots[at + 2] !== 0 && (slots[at] !== high || slots[at + 1] !== low))
       at = (at + WIDTH) % slots.length;
     return at;

@@ -3,7 +3,6 @@ import { extname } from 'node:path';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES } from '@sales-dashboard/contract/importChoices';
 import type { ImportChoices } from '@sales-dashboard/contract/routes/imports';
 import { badFile } from '../stops';
-import { openCsv } from './csv';
 import type { TableFile } from './table';
 
 export interface SalesFile {
@@ -24,5 +23,5 @@ export async function openFile({ path, name }: SalesFile, choices: ImportChoices
   const ending = extname(name).toLowerCase();
   if (NOT_READ.includes(ending)) throw badFile(`A ${ending} file cannot be read. Save it as xlsx or CSV.`);
   if (WORKBOOKS.includes(ending)) return (await import('./xlsx')).openXlsx(path);
-  return openCsv(path, found.size, choices);
+  return (await import('./csv')).openCsv(path, found.size, choices);
 }

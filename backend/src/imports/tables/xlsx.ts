@@ -1,7 +1,9 @@
 import { DAY, toIso } from '@sales-dashboard/contract/calendar';
 import { MEGABYTE } from '@sales-dashboard/contract/importChoices';
 import type { Readable } from 'node:stream';
-import ExcelJS from 'exceljs';
+import type ExcelJS from 'exceljs';
+// The whole library takes three times as long to load.
+import WorkbookReader from 'exceljs/lib/stream/xlsx/workbook-reader.js';
 import yauzl from 'yauzl';
 import { Refusal } from '../../refusal';
 import { badFile } from '../stops';
@@ -80,7 +82,7 @@ async function sheetsOf(zip: yauzl.ZipFile): Promise<Table[]> {
     return (await zip.openReadStreamPromise(entry)).setEncoding('utf8');
   }
 
-  const reader = new ExcelJS.stream.xlsx.WorkbookReader('', { styles: 'cache' }) as unknown as PartReader;
+  const reader = new WorkbookReader('', { styles: 'cache' }) as unknown as PartReader;
   await reader._parseWorkbook(await open('xl/workbook.xml'));
   await reader._parseRels(await open('xl/_rels/workbook.xml.rels'));
   if (parts.has('xl/styles.xml')) await reader._parseStyles(await open('xl/styles.xml'));

@@ -10,7 +10,7 @@ export type WrittenAmount = Record<DecimalMark, string | undefined> & {
 };
 
 const MAX_LENGTH = 60;
-const PLAIN = /^-?\d{1,12}\.\d\d?$/;
+const PLAIN = { point: /^-?\d{1,12}\.\d\d?$/, comma: /^-?\d{1,12},\d\d?$/ };
 // A point after a letter ends an abbreviation, as in "Fr.50".
 const PARTS = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,](?:-+|(?=\s|$)))?(\D*)$/u;
 
@@ -33,7 +33,8 @@ export function readAmount(cell: Cell): WrittenAmount | null {
     const decimal = Math.abs(cell) < 1e-6 ? '0' : String(cell);
     return /^-?[\d.]+$/.test(decimal) ? { point: decimal, comma: decimal, sign: '' } : null;
   }
-  if (PLAIN.test(cell)) return { point: cell, comma: undefined, sign: '' };
+  if (PLAIN.point.test(cell)) return { point: cell, comma: undefined, sign: '' };
+  if (PLAIN.comma.test(cell)) return { point: undefined, comma: cell.replace(',', '.'), sign: '' };
 
   const text = cell
     .replace(/\p{Cf}/gu, '')
