@@ -1,3 +1,3 @@
 // First, so that the stored session and figures are being read while the router starts.
 import './src/startUp';
-import 'expo-router/entry';
+import './src/mountApp';

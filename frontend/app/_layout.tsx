@@ -1,35 +1,65 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { queryClient } from '@/api/queryClient';
+import { COMPANY_ROUTES } from '@/companyRoutes';
 import { AppShell } from '@/device/AppShell';
-import { selectActiveCompany, useAppState } from '@/session/hooks';
+import { laterScreens } from '@/features/lazyScreen';
+import { useLiveData } from '@/push/useLiveData';
+import { CompanyContext, selectActiveCompany, useAppState } from '@/session/hooks';
 import { store } from '@/session/store';
 import { Themed } from '@/theme/Themed';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
+/** A screen opened by its address has the tabs behind it. */
+export const unstable_settings = { anchor: '(company)/(tabs)' };
+
+const PRELOAD_AFTER_MS = 1000;
+const AT_ONCE = { animation: 'none' } as const;
+const MODAL = { presentation: 'modal' } as const;
+
+/** A component of its own, so that its state changes render no screen again. */
+function BackgroundWork({ companyId }: { companyId: string }): null {
+  useLiveData(companyId);
+  // Loaded ahead of need, so that the web app can still sign out once it is offline.
+  useEffect(() => {
+    const timer = setTimeout(laterScreens.load, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return null;
+}
+
 /** A guard that turns false removes its screens and their history. */
 function Routes(): ReactElement | null {
   const launched = useAppState((state) => state.launched);
   const signedIn = useAppState(({ session }) => session !== null);
-  const hasCompany = useAppState(selectActiveCompany) !== undefined;
+  const company = useAppState(selectActiveCompany) ?? null;
   if (!launched) return null;
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
-      <Stack.Protected guard={hasCompany}>
-        <Stack.Screen name="(company)" />
-      </Stack.Protected>
-      <Stack.Protected guard={signedIn && !hasCompany}>
-        <Stack.Screen name="choose-company" />
-      </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
-        <Stack.Screen name="sign-in" />
-        <Stack.Screen name="invitation" />
-      </Stack.Protected>
-    </Stack>
+    <CompanyContext value={company}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={company !== null}>
+          {COMPANY_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={`(company)/${name}`}
+              options={name === '(tabs)' ? AT_ONCE : name.endsWith('-form') ? MODAL : undefined}
+            />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={signedIn && !company}>
+          <Stack.Screen name="choose-company" options={AT_ONCE} />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" options={AT_ONCE} />
+          <Stack.Screen name="invitation" options={AT_ONCE} />
+        </Stack.Protected>
+      </Stack>
+      {company ? <BackgroundWork companyId={company.id} /> : null}
+    </CompanyContext>
   );
 }
 

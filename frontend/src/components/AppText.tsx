@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_ZOOM } from '@/theme/textSizing';
 import type { Tone } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
+import { themedStyles } from '@/theme/usePalette';
 
 function face(size: number, fontWeight: TextStyle['fontWeight'], more?: TextStyle): TextStyle {
   return { fontSize: size * TEXT_ZOOM, fontWeight, fontVariant: ['tabular-nums'], ...more };
@@ -21,20 +21,34 @@ const FACES = StyleSheet.create({
   overline: face(12, '500', { textTransform: 'uppercase', letterSpacing: 0.6 }),
 });
 
+// Styles that are made ahead cost far less to render than one written in place.
+const useTones = themedStyles(
+  (palette) =>
+    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
+      Tone,
+      TextStyle
+    >,
+);
+
 export interface AppTextProps extends TextProps {
   face?: keyof typeof FACES;
   tone?: Tone;
 }
 
-export function AppText({ face = 'body', tone = 'text', style, ...rest }: AppTextProps): ReactElement {
+export const AppText = memo(function AppText({
+  face = 'body',
+  tone = 'text',
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={face === 'title' ? 1.3 : 2}
       {...rest}
-      style={[FACES[face], { color: usePalette()[tone] }, style]}
+      style={[FACES[face], useTones()[tone], style]}
     />
   );
-}
+});
 
 export function Heading({ face = 'heading', ...rest }: AppTextProps): ReactElement {
   return <AppText role="heading" aria-level={face === 'title' ? 1 : 2} face={face} {...rest} />;

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { usePalette } from '@/theme/usePalette';
+import { CORNER } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 
 /** The first letter or digit of each of the first two words that have one. */
@@ -16,18 +17,27 @@ interface DiscProps {
   size?: number;
 }
 
-export function Disc({ icon, name = '', size = 44 }: DiscProps): ReactElement {
-  const { accent, accentTint } = usePalette();
-  const circle = { width: size, height: size, borderRadius: size / 2, backgroundColor: accentTint };
+export const Disc = memo(function Disc({ icon, name = '', size = 44 }: DiscProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View aria-hidden style={[circle, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       {icon ? (
         <Icon name={icon} size={size / 2} tone="accent" />
       ) : (
-        <Text allowFontScaling={false} style={{ color: accent, fontWeight: '700', fontSize: size * 0.36 }}>
+        <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
           {initialsOf(name)}
         </Text>
       )}
     </View>
   );
-}
+});
+
+const useStyles = themedStyles((palette) => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: palette.accentTint,
+  },
+  initials: { color: palette.accent, fontWeight: '700' },
+}));

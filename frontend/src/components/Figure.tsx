@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FITTING_BOX, shrinkToFit } from '@/theme/textSizing';
 import type { Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -14,13 +14,27 @@ interface FigureProps {
 }
 
 /** A number on one line, in full: it shrinks to the width that it is given, and asks for none. */
-export function Figure({ children, size, tone, align = 'left', testID, style }: FigureProps): ReactElement {
+export const Figure = memo(function Figure({
+  children,
+  size,
+  tone,
+  align = 'left',
+  testID,
+  style,
+}: FigureProps): ReactElement {
   const fit = shrinkToFit(children, size);
   return (
-    <View style={[FITTING_BOX, { alignSelf: 'stretch' }, style]}>
-      <AppText {...fit} face="heading" tone={tone} testID={testID} style={[fit.style, { textAlign: align }]}>
+    <View style={[styles.box, style]}>
+      <AppText {...fit} face="heading" tone={tone} testID={testID} style={[fit.style, styles[align]]}>
         {children}
       </AppText>
     </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  box: { ...FITTING_BOX, alignSelf: 'stretch' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

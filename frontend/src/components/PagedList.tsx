@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Page, Pages } from '@/api/usePages';
 import { SPACE } from '@/theme/tokens';
@@ -19,6 +19,13 @@ interface PagedListProps<Item> {
 
 /** Each new page renders every mounted row again, and the default keeps 21 screens of them. */
 const SCREENS_MOUNTED = 5;
+
+function PlainRow<Item>({ item, render }: { item: Item; render(item: Item): ReactElement }): ReactElement {
+  return render(item);
+}
+
+// The list renders all of its mounted rows again whenever it scrolls to a new one.
+const Row = memo(PlainRow) as typeof PlainRow;
 
 /** A list that loads its next page as the end comes near. */
 export function PagedList<Item extends { id: string }>({
@@ -45,7 +52,7 @@ export function PagedList<Item extends { id: string }>({
       tabIndex={0}
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => <Row item={item} render={renderItem} />}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       windowSize={SCREENS_MOUNTED}

@@ -5,11 +5,10 @@ import { deviceDay, followDeviceDay } from '@/device/deviceDay';
 import { inForeground } from '@/device/foreground';
 import { useObserved } from '@/lib/observable';
 import { throttled } from '@/lib/throttled';
-import { useLasting } from '@/lib/useLasting';
+import { useLaunched } from '@/lib/useFramesDrawn';
 import { sessionChanged, store } from '@/session/store';
 import { serverSentChannel } from './serverSentChannel';
 
-const AFTER_LAUNCH_MS = 400;
 const POLL_MS = 60_000;
 /** Short enough that a sale which just misses one refetch is still on screen within a second. */
 const BURST_GAP_MS = 850;
@@ -17,7 +16,7 @@ const BURST_GAP_MS = 850;
 /** Keeps a company's data fresh while the app is in the foreground. Nothing runs in the background. */
 export function useLiveData(companyId: string): void {
   // The stream's first event refetches everything, which can wait until the first screen is drawn.
-  const launched = useLasting(true, AFTER_LAUNCH_MS);
+  const launched = useLaunched();
   const active = useObserved(inForeground) && launched;
   const channel = useMemo(() => serverSentChannel(companyId), [companyId]);
 

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useAppState } from '@/session/hooks';
 import { paperTheme } from './paperTheme';
 import { PALETTES, type Scheme } from './tokens';
@@ -29,14 +29,14 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
 
   return (
     <SchemeContext value={scheme}>
-      <PaperProvider theme={themes.paper}>
+      <PaperTheme theme={themes.paper}>
         <NavigationTheme value={themes.navigation}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <View role="main" style={[styles.window, { backgroundColor: inset }]}>
             <View style={[styles.column, { backgroundColor: page, maxWidth }]}>{children}</View>
           </View>
         </NavigationTheme>
-      </PaperProvider>
+      </PaperTheme>
     </SchemeContext>
   );
 }

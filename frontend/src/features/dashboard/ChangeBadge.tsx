@@ -1,16 +1,22 @@
 import { formatChange, type Tenths } from '@sales-dashboard/contract/percent';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { LOCALE } from '@/format/useFormats';
 
 const UP = { mood: 'good', icon: 'arrow-up' } as const;
 const DOWN = { mood: 'bad', icon: 'arrow-down' } as const;
 
-export function ChangeBadge({ change, testID }: { change: Tenths | null; testID: string }): ReactElement {
+export const ChangeBadge = memo(function ChangeBadge({
+  change,
+  testID,
+}: {
+  change: Tenths | null;
+  testID: string;
+}): ReactElement {
   const direction = change ? (change > 0n ? UP : DOWN) : undefined;
   return (
     <Badge {...direction} testID={testID}>
       {formatChange(change, LOCALE)}
     </Badge>
   );
-}
+});

@@ -17,6 +17,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { useDeviceDay } from '@/device/deviceDay';
 import { shareText } from '@/device/shareText';
 import { useFormats } from '@/format/useFormats';
+import { useFramesDrawn } from '@/lib/useFramesDrawn';
 import { useCompany } from '@/session/hooks';
 import { drawings } from './charts/lazyDrawings';
 import { Freshness } from './Freshness';
@@ -42,14 +43,14 @@ export function DashboardScreen(): ReactElement {
   const { unit, firstDate } = shownBy(selection, today);
   const { overview, query, found, dates } = useShownPeriod(selection);
   // At launch and on a tap, what is in view is painted first. Each lower card prints its own dates.
+  const framesDrawn = useFramesDrawn(2);
   const later = useDeferredValue(
     useMemo(() => overview && { overview, found, dates }, [overview, found, dates]),
-    null,
   );
   // Fetched while the cards that will hold the charts are being laid out.
   useEffect(() => void drawings.load(), []);
 
-  const refresh = (): Promise<void> => refreshCompany(companyId);
+  const refresh = useCallback(() => refreshCompany(companyId), [companyId]);
   const openDay = useCallback(
     (date: CalendarDate) => {
       select(selectionAround('day', date, today));
@@ -91,19 +92,21 @@ export function DashboardScreen(): ReactElement {
           </AppText>
         ) : null}
 
-        {later && found ? (
+        {framesDrawn > 0 && found ? (
           <PaymentSplit
             shown={found.shown}
-            whenEmpty={
-              <NoSales
-                lastSaleAt={found.shown.figures.lastSaleAt}
-                companyHasSales={found.reading.firstSaleAt !== null}
-                onOpen={(date) => select(selectionAround(unit, date, today))}
-              />
+            notice={
+              found.shown.figures.count === 0 ? (
+                <NoSales
+                  lastSaleAt={found.shown.figures.lastSaleAt}
+                  companyHasSales={found.reading.firstSaleAt !== null}
+                  onOpen={(date) => select(selectionAround(unit, date, today))}
+                />
+              ) : null
             }
           />
         ) : null}
-        {later ? <LowerCards {...later} onOpenDay={openDay} /> : null}
+        {framesDrawn > 1 && later ? <LowerCards {...later} onOpenDay={openDay} /> : null}
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
 import { NO_VALUE } from '@sales-dashboard/contract/moneyFormat';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
@@ -18,7 +18,12 @@ import { useStacked } from './useStacked';
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
-export function Hero({ shown, baseline }: { shown: PeriodReading; baseline: string }): ReactElement {
+interface HeroProps {
+  shown: PeriodReading;
+  baseline: string;
+}
+
+export const Hero = memo(function Hero({ shown, baseline }: HeroProps): ReactElement {
   const styles = useStyles();
   const { accent, accentSoft } = usePalette();
   const headlines = headlinesOf(shown, useFormats());
@@ -61,7 +66,7 @@ export function Hero({ shown, baseline }: { shown: PeriodReading; baseline: stri
       </AppText>
     </LinearGradient>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   hero: { padding: SPACE[6], gap: SPACE[4], borderRadius: CORNER.card },

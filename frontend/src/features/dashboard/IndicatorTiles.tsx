@@ -1,7 +1,7 @@
 import type { DashboardReading, PeriodReading } from '@sales-dashboard/contract/dashboardPlan';
 import type { Tally } from '@sales-dashboard/contract/routes/sales';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { useCardStyles } from '@/components/Card';
@@ -44,19 +44,18 @@ function Tile({ name, label, icon, total, note, onPress }: TileProps): ReactElem
   );
 }
 
-interface IndicatorTilesProps {
+interface IndicatorTilesProps extends Pick<DashboardReading, 'overdue' | 'today'> {
   shown: PeriodReading;
-  reading: DashboardReading;
   dates: string;
 }
 
-export function IndicatorTiles({
+export const IndicatorTiles = memo(function IndicatorTiles({
   shown: { period, figures },
-  reading,
+  overdue,
+  today,
   dates,
 }: IndicatorTilesProps): ReactElement {
   const { count, date } = useFormats();
-  const { overdue } = reading;
   const tile = (
     kind: HistoryKind,
     label: string,
@@ -92,13 +91,13 @@ export function IndicatorTiles({
           label="Overdue receivables"
           icon="alarm-outline"
           total={overdue.total}
-          note={`${count(overdue.clientCount, 'client')}, as of ${date(reading.today)}`}
+          note={`${count(overdue.clientCount, 'client')}, as of ${date(today)}`}
           onPress={() => router.push('/receivables')}
         />
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE[3] },

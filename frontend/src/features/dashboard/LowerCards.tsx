@@ -1,10 +1,12 @@
 import type { CalendarDate } from '@sales-dashboard/contract/calendar';
 import type { DashboardReading } from '@sales-dashboard/contract/dashboardPlan';
 import { memo, type ReactElement } from 'react';
+import { useDeviceDay } from '@/device/deviceDay';
 import { IndicatorTiles } from './IndicatorTiles';
 import { PeriodChart } from './PeriodChart';
 import { RecentDays } from './RecentDays';
 import type { ShownPeriod } from './useShownPeriod';
+import { cutOff } from './wording';
 import { YearChart } from './YearChart';
 
 interface LowerCardsProps extends Pick<ShownPeriod, 'found' | 'dates'> {
@@ -12,14 +14,16 @@ interface LowerCardsProps extends Pick<ShownPeriod, 'found' | 'dates'> {
   onOpenDay(date: CalendarDate): void;
 }
 
-/** What lies below the first screen. */
+/** What lies below the first screen. Each card gets only its own figures, so a refresh redraws only what changed. */
 export const LowerCards = memo(function LowerCards({
   overview,
   found,
   dates,
   onOpenDay,
 }: LowerCardsProps): ReactElement {
+  const { today } = useDeviceDay();
   const period = found?.shown.period;
+  const year = found && period?.unit === 'year' ? found.reading : overview;
   const hasSales = found && found.shown.figures.count + found.shown.baseline.count > 0;
   return (
     <>
@@ -30,9 +34,20 @@ export const LowerCards = memo(function LowerCards({
           firstDate={period.firstDate}
         />
       ) : null}
-      <RecentDays reading={overview} onOpen={onOpenDay} />
-      <YearChart reading={found && period?.unit === 'year' ? found.reading : overview} />
-      {found ? <IndicatorTiles {...found} dates={dates} /> : null}
+      <RecentDays
+        days={overview.days}
+        unfinished={overview.today === today ? 'so far' : `until ${cutOff(overview)}`}
+        onOpen={onOpenDay}
+      />
+      <YearChart months={year.months} monthsLastYear={year.monthsLastYear} today={year.today} />
+      {found ? (
+        <IndicatorTiles
+          shown={found.shown}
+          overdue={found.reading.overdue}
+          today={found.reading.today}
+          dates={dates}
+        />
+      ) : null}
     </>
   );
 });

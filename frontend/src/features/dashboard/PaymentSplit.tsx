@@ -5,7 +5,7 @@ import {
   type PaymentMethod,
 } from '@sales-dashboard/contract/paymentMethods';
 import { formatPercent } from '@sales-dashboard/contract/percent';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -30,14 +30,13 @@ const TONES: Record<PaymentMethod, Tone> = {
 const DONUT_SIZE = 120;
 const LEGEND_ROOM = 170;
 
-/** `whenEmpty` stands in for a donut that would have nothing to draw. */
-export function PaymentSplit({
-  shown,
-  whenEmpty,
-}: {
+interface PaymentSplitProps {
   shown: PeriodReading;
-  whenEmpty: ReactNode;
-}): ReactElement {
+  /** Stands in for a donut that would have nothing to draw. */
+  notice: ReactNode;
+}
+
+export const PaymentSplit = memo(function PaymentSplit({ shown, notice }: PaymentSplitProps): ReactElement {
   const { money, count, scale } = useFormats();
   const palette = usePalette();
   const charts = drawings.useExports();
@@ -54,7 +53,7 @@ export function PaymentSplit({
 
   return (
     <Card title="Payment methods">
-      {shown.figures.count === 0 ? whenEmpty : null}
+      {notice}
       <View style={styles.split}>
         {drawn.length > 0 ? (
           <View
@@ -102,7 +101,7 @@ export function PaymentSplit({
       ) : null}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   split: {

@@ -1,5 +1,5 @@
 import { PERIOD_NAMES, type PeriodName } from '@sales-dashboard/contract/periods';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { ChipRow, type Choice } from '@/components/ChipRow';
@@ -23,7 +23,11 @@ interface PeriodBarProps {
   onSelect(selection: Selection): void;
 }
 
-export function PeriodBar({ selection, dates, onSelect }: PeriodBarProps): ReactElement {
+export const PeriodBar = memo(function PeriodBar({
+  selection,
+  dates,
+  onSelect,
+}: PeriodBarProps): ReactElement {
   const { today } = useDeviceDay();
   const formats = useFormats();
   const shown = shownBy(selection, today);
@@ -68,7 +72,7 @@ export function PeriodBar({ selection, dates, onSelect }: PeriodBarProps): React
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import { daysBetween, type CalendarDate } from '@sales-dashboard/contract/calendar';
-import type { DashboardReading } from '@sales-dashboard/contract/dashboardPlan';
+import type { SpanReading } from '@sales-dashboard/contract/dashboardPlan';
 import { toMinor } from '@sales-dashboard/contract/money';
 import { changeBetween } from '@sales-dashboard/contract/percent';
 import { memo, type ReactElement } from 'react';
@@ -15,26 +15,31 @@ import { SPACE } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { ChangeBadge } from './ChangeBadge';
 import { useStacked } from './useStacked';
-import { cutOff, dayName } from './wording';
+import { dayName } from './wording';
 
 interface RecentDaysProps {
-  reading: DashboardReading;
+  days: SpanReading[];
+  /** How far the newest day goes: "so far", or "until 14:05". */
+  unfinished: string;
   onOpen(date: CalendarDate): void;
 }
 
-export const RecentDays = memo(function RecentDays({ reading, onOpen }: RecentDaysProps): ReactElement {
+export const RecentDays = memo(function RecentDays({
+  days,
+  unfinished,
+  onOpen,
+}: RecentDaysProps): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
   const { today } = useDeviceDay();
   const { money, scale } = formats;
-  const stacked = useStacked(reading.days.map(({ total }) => money.amount(total)));
-  const unfinished = reading.today === today ? 'so far' : `until ${cutOff(reading)}`;
+  const stacked = useStacked(days.map(({ total }) => money.amount(total)));
 
   return (
     <Card title="Last 5 days" hint="Each against the whole day before">
       <View>
-        {reading.days.map((day, index) => {
-          const dayBefore = reading.days[index + 1];
+        {days.map((day, index) => {
+          const dayBefore = days[index + 1];
           if (!dayBefore) return null;
           const daysAgo = daysBetween(day.firstDate, today);
           const change = changeBetween(toMinor(dayBefore.total, scale), toMinor(day.total, scale));

@@ -7,9 +7,14 @@ import { useFormats } from '@/format/useFormats';
 import { CORE_IDS } from '@/testIds/core';
 import { Comparison, type Column } from './charts/Comparison';
 
-export const YearChart = memo(function YearChart({ reading }: { reading: DashboardReading }): ReactElement {
+type YearChartProps = Pick<DashboardReading, 'months' | 'monthsLastYear' | 'today'>;
+
+export const YearChart = memo(function YearChart({
+  months,
+  monthsLastYear,
+  today,
+}: YearChartProps): ReactElement {
   const { date } = useFormats();
-  const { months, monthsLastYear, today } = reading;
   const year = Number(months[0]?.firstDate.slice(0, 4));
   const empty = [...months, ...monthsLastYear].every(({ total }) => Number(total) === 0);
 

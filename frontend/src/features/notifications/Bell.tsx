@@ -6,6 +6,7 @@ import { useCompanyQuery } from '@/api/hooks';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useLaunched } from '@/lib/useFramesDrawn';
 import { NOTIFICATION_IDS } from '@/testIds/people';
 import { CORNER, SPACE } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -15,8 +16,10 @@ const MOST_SHOWN = 99;
 export function Bell(): ReactElement {
   const styles = useStyles();
   // A count that cannot be had is left out: it is not worth a toast over the figures.
-  const { data } = useCompanyQuery(['unread'], (context) =>
-    request('GET /notifications/unread', context).catch(() => null),
+  const { data } = useCompanyQuery(
+    ['unread'],
+    (context) => request('GET /notifications/unread', context).catch(() => null),
+    { enabled: useLaunched() },
   );
   const unread = data?.count ? (data.count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(data.count)) : null;
 

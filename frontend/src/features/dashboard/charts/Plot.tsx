@@ -5,7 +5,9 @@ import { CORNER, SPACE } from '@/theme/tokens';
 import { useColumnWidth } from '@/theme/useColumnWidth';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { compact, roundTicks } from './axis';
+import { placePairs } from './bars';
 import { drawings } from './lazyDrawings';
+import { ThinBars } from './ThinBars';
 
 export interface PlotColumn {
   /** The label under it, if it has one. */
@@ -28,6 +30,7 @@ const HEIGHT = 120;
 const AXIS_WIDTH = 36;
 /** The page's, the card's and the axis. It spares a second pass wherever layout agrees. */
 const MARGINS = 4 * SPACE[4] + 2 + AXIS_WIDTH;
+const MOST_WIDE_COLUMNS = 12;
 const TICK_WIDTH = 40;
 const TICK_HEIGHT = 14;
 
@@ -41,6 +44,7 @@ export function Plot({ columns, chosen, onChoose, description, testID }: PlotPro
   const ticks = roundTicks(Math.max(...columns.flatMap(({ earlier, current }) => [earlier, current])));
   const [top = 1] = ticks;
   const slot = width / columns.length;
+  const Bars = columns.length > MOST_WIDE_COLUMNS ? ThinBars : typeof charts === 'object' && charts.Bars;
   const pairs = columns.map(
     ({ earlier, current, unfinished }) =>
       [
@@ -75,9 +79,7 @@ export function Plot({ columns, chosen, onChoose, description, testID }: PlotPro
           ),
         )}
         <View testID={`${testID}-bars`} style={styles.bars}>
-          {typeof charts === 'object' ? (
-            <charts.PairedBars pairs={pairs} width={width} height={HEIGHT} top={top} />
-          ) : null}
+          {Bars ? <Bars {...placePairs(pairs, width)} width={width} height={HEIGHT} top={top} /> : null}
         </View>
         <View
           testID={testID}
