@@ -10,6 +10,8 @@ const RELISTEN_MS = 500;
 const SESSION_SETTINGS = [
   // Compiling a plan costs ten times what the Dashboard's queries do.
   'jit=off',
+  // The default suits spinning disks, and scans all receivables where an index has the few unpaid ones.
+  'random_page_cost=1.1',
   // A machine that vanishes in the middle of a write gives up its company's lock within half a minute.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=5',
