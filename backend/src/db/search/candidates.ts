@@ -20,7 +20,7 @@ export interface Candidates {
   from: number;
 }
 
-const SPANS_PER_BATCH = 4;
+const SPANS_PER_BATCH = 8;
 
 /** A query that gives rows newest first. `latest` is a time that the row is not after. */
 type NewestRows = RawBuilder<{ seq: number; latest: number }>;
