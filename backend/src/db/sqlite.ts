@@ -10,8 +10,6 @@ export const IN_MEMORY = ':memory:';
 const POLL_MS = 200;
 /** The journal grows during a long read, such as a backup, and shrinks to this afterwards. */
 const KEPT_JOURNAL_BYTES = 64 * 1024 * 1024;
-/** Half of that. One batch with random ids fills the default of 1,000, and its pages are then written twice. */
-const CHECKPOINT_PAGES = 8000;
 
 /** SQLite gives its journal files the mode of the database file. */
 function makePrivate(file: string): void {
@@ -29,7 +27,6 @@ export function openSqliteFile(file: string): BetterSqlite.Database {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma(`journal_size_limit = ${KEPT_JOURNAL_BYTES}`);
-  connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   return connection;
 }
 

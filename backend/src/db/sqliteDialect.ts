@@ -44,7 +44,11 @@ async function executeWhenFree<Row>(
   }
 }
 
+type TemporaryPlace = 'file' | 'memory';
+
 class PatientDriver extends SqliteDriver {
+  private temporaryPlace: TemporaryPlace = 'file';
+
   constructor(private readonly file: BetterSqlite.Database) {
     super({ database: withStatementCache(file) });
     file.pragma('busy_timeout = 0');
@@ -63,8 +67,20 @@ class PatientDriver extends SqliteDriver {
     connection: DatabaseConnection,
     settings?: TransactionSettings,
   ): Promise<void> {
-    const statement = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
-    await connection.executeQuery(CompiledQuery.raw(statement));
+    const writes = settings?.accessMode !== 'read only';
+    if (writes) this.keepTemporaryDataIn('memory');
+    await connection.executeQuery(CompiledQuery.raw(writes ? 'begin immediate' : 'begin'));
+  }
+
+  override async releaseConnection(): Promise<void> {
+    this.keepTemporaryDataIn('file');
+    await super.releaseConnection();
+  }
+
+  /** A write's undo journal is small enough for memory. The large sorts of some reads are not. */
+  private keepTemporaryDataIn(place: TemporaryPlace): void {
+    if (place !== this.temporaryPlace) this.file.exec(`pragma temp_store = ${place}`);
+    this.temporaryPlace = place;
   }
 
   /** A commit that fails on a full disk has rolled back already, and a second try would hide the cause. */
