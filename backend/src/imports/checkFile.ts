@@ -3,7 +3,6 @@ import type { Zone } from '@sales-dashboard/contract/calendar';
 import { namedZone } from '@sales-dashboard/contract/namedZone';
 import type { FileCheck, ImportChoices } from '@sales-dashboard/contract/routes/imports';
 import type { Database } from '../db/database';
-import { inChunks } from '../db/expressions';
 import { requestedZone } from '../http/requestedZone';
 import type { CompanyRow } from '../ledger/companyWrite';
 import type { SaleToSave } from '../sales';
@@ -61,14 +60,15 @@ async function checkRows(job: FileJob, rules: ReadingRules, keep: Keep | undefin
   const matcher = new Matcher(database, company);
   const summing = new Summing();
 
+  const records: FileSale[] = [];
   for await (const { sales, progress } of readSales(rules, findings)) {
     job.signal?.throwIfAborted();
-    const records: FileSale[] = [];
     for (const sale of sales) records.push(...names.recordsOf(sale));
-    for (const chunk of inChunks(findings.badRowCount > 0 ? [] : records, MATCHED_AT_ONCE)) {
+    if (findings.badRowCount > 0) records.length = 0;
+    while (records.length >= (progress < 1 ? MATCHED_AT_ONCE : 1)) {
       await setImmediate();
       // The refund of a cancelled order matters only if an earlier export brought it in.
-      const matches = (await matcher.match(chunk)).filter(
+      const matches = (await matcher.match(records.splice(0, MATCHED_AT_ONCE))).filter(
         ({ sale, stored }) => stored || !(sale.voided && sale.idSource === 'refund'),
       );
       for (const match of matches) {

@@ -47,7 +47,7 @@ class RowShapes {
   }
 }
 
-/** The file's sales, a chunk at a time. */
+/** The file's sales, a chunk at a time. The last chunk's progress is 1. */
 export async function* readSales(
   rules: ReadingRules,
   findings: Findings,

@@ -24,7 +24,8 @@ const MAX_REMEMBERED = 1000;
 export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
-    if (results.has(text)) return results.get(text) as Result;
+    const known = results.get(text);
+    if (known !== undefined || results.has(text)) return known as Result;
     const result = read(text);
     if (results.size < MAX_REMEMBERED) results.set(text, result);
     return result;
