@@ -45,8 +45,9 @@ export const PaymentSplit = memo(function PaymentSplit({ shown, notice }: Paymen
   const shares = sharesOf(shown, scale);
   const shareOf = (method: PaymentMethod): string => formatPercent(shares?.[method] ?? null, LOCALE);
   const drawn = PAYMENT_METHODS.filter((method) => Number(methods[method].total) > 0);
+  // Shares keep the same sum, and the chart library draws twice whenever the sum changes.
   const slices = drawn.map((method) => ({
-    value: Number(methods[method].total),
+    value: Number(shares?.[method] ?? methods[method].total),
     color: palette[TONES[method]],
   }));
   const described = drawn.map((method) => `${PAYMENT_METHOD_NAMES[method]} ${shareOf(method)}`).join(', ');

@@ -17,6 +17,8 @@ export const Donut = memo(function Donut({ slices, size, background }: DonutProp
 }, sameDrawing);
 
 const noLabel = (): null => null;
+/** Without a list of ours, the library makes a new one after mounting and draws every bar again. */
+const NO_FOCUS = [-1];
 
 export const Bars = memo(function Bars({ bars, barWidth, width, height, top }: BarsProps): ReactElement {
   const data = bars.map(({ value, color, left }, index) => ({
@@ -45,6 +47,7 @@ export const Bars = memo(function Bars({ bars, barWidth, width, height, top }: B
         xAxisThickness={0}
         yAxisExtraHeight={0}
         xAxisLabelsHeight={0}
+        focusedBarIndex={NO_FOCUS}
         disableScroll
         disablePress
       />
