@@ -37,7 +37,7 @@ export function importCommands(program: Command): void {
     .option('--decimal <mark>', 'point or comma, for amounts such as 3.000')
     .option('--rows <kind>', "sales, items (added up by number) or orders (the sale's total is taken once)")
     .option('--status <word=kind>', 'what a status means: sale, refund, voided or skip; repeatable', addPair)
-    .option('--known-ids <action>', 'correct: a known id may change both the time and the total of its sale')
+    .option('--known-ids <action>', 'correct: a known id may change the time of its sale too')
     .option('--timezone <zone>', "the IANA zone of times with no offset (default: the company's)")
     .option('--sheet <name>', 'the sheet of a workbook')
     .option('--delimiter <name>', 'comma, semicolon, tab or pipe')
