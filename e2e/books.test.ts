@@ -208,6 +208,26 @@ test('movements load as the list is scrolled, while new ones arrive', async ({ p
   );
 });
 
+test('a list that was scrolled far stays live, with its balance', async ({ page, shop }) => {
+  await send(shop, {
+    accounts: [BANK],
+    movements: Array.from({ length: 150 }, (_, index) => movement(index)),
+  });
+  await signIn(page, shop, '/account/bank');
+  const list = page.getByTestId('movement-list');
+  await expect(async () => {
+    await list.evaluate((view) => (view.scrollTop = view.scrollHeight));
+    await expect(page.getByTestId('movement-row-m0')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+  await list.evaluate((view) => (view.scrollTop = 0));
+
+  // The second change comes while the list rests from the first.
+  await send(shop, { movements: [movement(150, { kind: 'expense', amount: '200' })] });
+  await expectTexts(page, { 'account-balance': '$2,300.00' });
+  await send(shop, { movements: [movement(151, { kind: 'expense', amount: '50' })] });
+  await expectTexts(page, { 'account-balance': '$2,250.00', 'movement-row-m151': /-\$50\.00/ });
+});
+
 test("offline, yesterday's receivables show with their date, and nothing can be changed", async ({
   page,
   shop,

@@ -52,6 +52,10 @@ test('acceptance 8: a draft quote with one line is created, then deleted', async
   await expect(page.getByText('No quotes yet')).toBeVisible();
   await expect(rows(page)).toHaveCount(0);
   await expect(page.getByTestId('toast')).toHaveText(/Quote Q-0001 deleted/);
+
+  await page.goForward();
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await expect(page.getByTestId('document-total')).toHaveCount(0);
 });
 
 test('the form names what is missing, and a Retry after a lost reply saves once', async ({ page, shop }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expectTexts, sell, signIn, submitSignIn } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectUsable } from './support/quality';
@@ -33,6 +34,40 @@ test('acceptance 2: the second company shows its own name and figures', async ({
   await page.getByTestId('company-switcher').click();
   await page.getByTestId('company-option-shop').click();
   await expectTexts(page, { 'company-switcher': /Corner Shop/, 'headline-total': '$11.00' });
+});
+
+test('an address that leads nowhere goes to the first screen that is open', async ({
+  page,
+  server,
+  shop,
+}) => {
+  await server.addCompany({ email: shop.email });
+  await page.goto('/invitation');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('screen-sign-in')).toBeVisible();
+  await page.goto('/no/such');
+  await submitSignIn(page, shop.email);
+  await expect(page.getByTestId('company-option-shop')).toBeVisible();
+  await page.goto('/no/such');
+  await page.getByTestId('company-option-shop').click();
+  await expect(page.getByTestId('screen-dashboard')).toBeVisible();
+  await page.goto('/no/such');
+  await expect(page.getByTestId('screen-dashboard')).toBeVisible();
+});
+
+test("one company's alert does not follow to the next", async ({ page, server, shop }) => {
+  await signIn(page, shop);
+  await server.addCompany({ id: 'second', name: 'Linden Books', email: shop.email });
+  await page.getByTestId('company-switcher').click();
+  await expect(async () => {
+    await shop.till.call('POST /back-office/authorizations', {
+      body: { id: randomUUID(), reason: 'Refund' },
+    });
+    await expect(page.getByTestId('toast')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await page.getByTestId('company-option-second').click();
+  await expectTexts(page, { 'company-switcher': /Linden Books/ });
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });
 
 test('a wrong password is named, and Enter submits the right one', async ({ page, shop }) => {

@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function NotFound(): ReactElement {
-  return <Redirect href="/" />;
-}
+export { GoHome as default } from '@/components/GoHome';

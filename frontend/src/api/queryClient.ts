@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { showFailure } from '@/components/toast';
-import { Unreachable } from './errors';
+import { Refused, Unreachable } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,12 +13,14 @@ declare module '@tanstack/react-query' {
 
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
-    onError(error, { queryKey }) {
+    onError(error, query) {
+      // What was read before is of a record that has since been deleted.
+      if (error instanceof Refused && error.status === 404) query.setState({ data: undefined });
       // Being offline is told by the banner, which has its own Retry.
       if (error instanceof Unreachable) return;
       showFailure(
         error,
-        () => void queryClient.refetchQueries({ queryKey: queryKey.slice(0, 1), type: 'active' }),
+        () => void queryClient.refetchQueries({ queryKey: query.queryKey.slice(0, 1), type: 'active' }),
       );
     },
   }),

@@ -2,36 +2,48 @@ import type { InfiniteData, Query } from '@tanstack/react-query';
 import { Unreachable } from './errors';
 import { queryClient } from './queryClient';
 
-/** A list scrolled further than this keeps its rows, since refetching costs a request for each page. */
-const LIVE_PAGES = 3;
+/** Refetching a list costs a request for each page, so one scrolled further than this rests in between. */
+const PAGES_WITHOUT_REST = 3;
+const REST_PER_PAGE_MS = 1000;
+const LONGEST_REST_MS = 60_000;
 
 const queued = new WeakMap<Query, Promise<void>>();
+const refetchedAt = new WeakMap<Query, number>();
 
-function pagesIn({ state }: Query): number {
-  return (state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1;
+function restLeft(query: Query): number {
+  const pages = (query.state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1;
+  if (pages <= PAGES_WITHOUT_REST) return 0;
+  const rested = performance.now() - (refetchedAt.get(query) ?? -Infinity);
+  return Math.max(0, Math.min(pages * REST_PER_PAGE_MS, LONGEST_REST_MS) - rested);
 }
 
 /** A request already under way may have been answered before the change, so another follows it. */
-function refetchInTurn(query: Query): Promise<void> {
-  const invalidate = (): Promise<void> =>
-    queryClient.invalidateQueries({ predicate: (other) => other === query });
-  if (query.state.fetchStatus === 'idle') return invalidate();
+function refetchInTurn(query: Query, restMs = 0): Promise<void> {
+  const idle = query.state.fetchStatus === 'idle';
+  if (idle && restMs === 0) {
+    refetchedAt.set(query, performance.now());
+    return queryClient.invalidateQueries({ predicate: (other) => other === query });
+  }
 
   const turn =
     queued.get(query) ??
-    Promise.allSettled([query.promise]).then(() => {
+    Promise.allSettled([
+      query.promise,
+      restMs > 0 && new Promise((rested) => setTimeout(rested, restMs)),
+    ]).then(() => {
       queued.delete(query);
       // A server that did not answer is asked again when it is back.
-      return query.state.error instanceof Unreachable ? undefined : invalidate();
+      return !idle && query.state.error instanceof Unreachable ? undefined : refetchInTurn(query);
     });
   queued.set(query, turn);
   return turn;
 }
 
 /** Refetches what is on screen. Everything else refetches when it is next shown. */
-export async function refreshCompany(companyId: string, scope: 'live' | 'all' = 'live'): Promise<void> {
+export async function refreshCompany(
+  companyId: string,
+  cause: 'news' | 'own change' = 'news',
+): Promise<void> {
   const queries = queryClient.getQueryCache().findAll({ queryKey: [companyId], type: 'active' });
-  await Promise.all(
-    queries.filter((query) => scope === 'all' || pagesIn(query) <= LIVE_PAGES).map(refetchInTurn),
-  );
+  await Promise.all(queries.map((query) => refetchInTurn(query, cause === 'news' ? restLeft(query) : 0)));
 }

@@ -53,7 +53,7 @@ export function useWrite<Name extends RouteName>(
     onDone(reply) {
       outcomes.onDone?.(reply);
       // A moment later, so that a screen which `onDone` closes does not refetch what was just deleted.
-      setTimeout(() => void refreshCompany(companyId, 'all'), 50);
+      setTimeout(() => void refreshCompany(companyId, 'own change'), 50);
     },
   });
 }

@@ -19,6 +19,7 @@ interface PagedListProps<Item> {
 
 /** Each new page renders every mounted row again, and the default keeps 21 screens of them. */
 const SCREENS_MOUNTED = 5;
+const KEEP_RUNNING = { cancelRefetch: false };
 
 function PlainRow<Item>({ item, render }: { item: Item; render(item: Item): ReactElement }): ReactElement {
   return render(item);
@@ -42,9 +43,12 @@ export function PagedList<Item extends { id: string }>({
     () => [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
     [data],
   );
-  const loadMore = (): void => {
-    if (hasNextPage && !pages.isFetchingNextPage) void fetchNextPage();
-  };
+  function loadMore(): void {
+    if (!hasNextPage || pages.isFetchingNextPage) return;
+    // A refetch under way is awaited: cancelling it would leave the earlier pages out of date.
+    const refetched = pages.isRefetching ? pages.refetch(KEEP_RUNNING) : Promise.resolve();
+    void refetched.then(() => fetchNextPage(KEEP_RUNNING));
+  }
 
   return (
     <FlatList

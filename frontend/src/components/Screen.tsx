@@ -2,6 +2,8 @@ import { router, useIsFocused } from 'expo-router';
 import { createContext, use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectHome } from '@/session/hooks';
+import { store } from '@/session/store';
 import { CORE_IDS } from '@/testIds/core';
 import { SPACE } from '@/theme/tokens';
 import { AppText, Heading } from './AppText';
@@ -13,10 +15,10 @@ import { ToastHost } from './ToastHost';
 /** True inside the tabs, whose bars already keep clear of the notch and the home bar. */
 export const InTabsContext = createContext(false);
 
-/** A screen opened by its address has nothing behind it, so it goes to the Dashboard. */
+/** A screen opened by its address has nothing behind it, so it goes home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(selectHome(store.getState()));
 }
 
 export interface ScreenProps {

@@ -9,6 +9,12 @@ export function selectActiveCompany({ session }: AppState): Company | undefined 
   return session?.companies.find(({ id }) => id === session.activeCompanyId);
 }
 
+/** The first screen that is open to the user. Any other address would be refused by its guard. */
+export function selectHome(state: AppState): '/' | '/choose-company' | '/sign-in' {
+  if (!state.session) return '/sign-in';
+  return selectActiveCompany(state) ? '/' : '/choose-company';
+}
+
 export const CompanyContext = createContext<Company | null>(null);
 
 /** The active company, for screens that are only mounted while there is one. */

@@ -14,7 +14,11 @@ interface LoadedFormProps<Data> {
 export function LoadedForm<Data>({ name, title, query, children }: LoadedFormProps<Data>): ReactElement {
   // Not `isFetchedAfterMount`, which a failed fetch also sets.
   const [cachedAt] = useState(query.dataUpdatedAt);
-  if (query.dataUpdatedAt !== cachedAt && query.data !== undefined) return children(query.data);
+  // Kept, so that typed text stays on screen if someone else deletes the record.
+  const [loaded, setLoaded] = useState<Data>();
+  if (query.dataUpdatedAt !== cachedAt && query.data !== undefined && query.data !== loaded)
+    setLoaded(query.data);
+  if (loaded !== undefined) return children(loaded);
   return (
     <Screen name={name} title={title} exit="close">
       <ScrollBody>

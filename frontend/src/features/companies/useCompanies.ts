@@ -5,6 +5,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '@/api/client';
 import { Unreachable } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
+import { dismissToast } from '@/components/toast';
 import { useDeviceDay } from '@/device/deviceDay';
 import { useAppState } from '@/session/hooks';
 import { sessionChanged, store } from '@/session/store';
@@ -42,5 +43,6 @@ export async function chooseCompany(companyId: string): Promise<void> {
     queryKey: [companyId],
     predicate: ({ queryKey }) => queryKey[1] !== 'companies',
   });
+  dismissToast();
   store.dispatch(sessionChanged({ activeCompanyId: companyId }));
 }

@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 import { useAction } from '@/api/useWrite';
+import { GoHome } from '@/components/GoHome';
 import { Screen } from '@/components/Screen';
 import { IconButton } from '@/components/Tappable';
 import { REPORT_IDS } from '@/testIds/reports';
@@ -12,7 +12,7 @@ export function ViewerScreen(): ReactElement {
   const [file] = useState(viewedFile.get);
   const share = useAction(shareFile);
   useEffect(() => () => viewedFile.set(null), []);
-  if (!file) return <Redirect href="/" />;
+  if (!file) return <GoHome />;
 
   return (
     <Screen

@@ -84,7 +84,7 @@ export function useDraft(): Draft {
       hold(null);
       setAccepted(reply.import);
       if (!reply.import) showToast('Nothing in the file was new');
-      void refreshCompany(companyId, 'all');
+      void refreshCompany(companyId, 'own change');
     },
   });
 
