@@ -1,8 +1,11 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { flushSync } from 'react-dom';
+import { launching } from './startUp';
 
 const routes = require.context('../app');
 
-// The router's own entry renders in 5 ms slices, and an empty page gains nothing from the pauses.
-registerRootComponent(() => <ExpoRoot context={routes} />);
+// The router's own entry renders later, in slices. A browser keeps compiled code for the next launch
+// only if it ran along with the script, so the first screen is rendered at once.
+void launching.finally(() => flushSync(() => registerRootComponent(() => <ExpoRoot context={routes} />)));

@@ -2,4 +2,4 @@ import { startCrashReports } from './crashReports/crashReports';
 import { launch } from './session/lifecycle';
 
 startCrashReports();
-void launch();
+export const launching = launch();

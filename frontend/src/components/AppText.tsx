@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_ZOOM } from '@/theme/textSizing';
 import type { Tone } from '@/theme/tokens';
-import { themedStyles } from '@/theme/usePalette';
+import { usePalette } from '@/theme/usePalette';
 
 function face(size: number, fontWeight: TextStyle['fontWeight'], more?: TextStyle): TextStyle {
   return { fontSize: size * TEXT_ZOOM, fontWeight, fontVariant: ['tabular-nums'], ...more };
@@ -21,14 +21,12 @@ const FACES = StyleSheet.create({
   overline: face(12, '500', { textTransform: 'uppercase', letterSpacing: 0.6 }),
 });
 
-// Styles that are made ahead cost far less to render than one written in place.
-const useTones = themedStyles(
-  (palette) =>
-    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
-      Tone,
-      TextStyle
-    >,
-);
+const colours: Record<string, TextStyle> = {};
+
+/** A registered style costs far less to render than one written in place. */
+function coloured(color: string): TextStyle {
+  return (colours[color] ??= StyleSheet.create({ text: { color } }).text);
+}
 
 export interface AppTextProps extends TextProps {
   face?: keyof typeof FACES;
@@ -45,7 +43,7 @@ export const AppText = memo(function AppText({
     <Text
       maxFontSizeMultiplier={face === 'title' ? 1.3 : 2}
       {...rest}
-      style={[FACES[face], useTones()[tone], style]}
+      style={[FACES[face], coloured(usePalette()[tone]), style]}
     />
   );
 });

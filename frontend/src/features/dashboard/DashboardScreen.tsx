@@ -41,9 +41,9 @@ export function DashboardScreen(): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [selection, select] = useState<Selection>('today');
   const { unit, firstDate } = shownBy(selection, today);
-  const { overview, query, found, dates } = useShownPeriod(selection);
   // At launch and on a tap, what is in view is painted first. Each lower card prints its own dates.
   const framesDrawn = useFramesDrawn(2);
+  const { overview, query, found, dates } = useShownPeriod(selection, framesDrawn > 0);
   const later = useDeferredValue(
     useMemo(() => overview && { overview, found, dates }, [overview, found, dates]),
   );

@@ -17,8 +17,9 @@ import { SPACE, type Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { useTextScale } from '@/theme/useTextScale';
 import { openHistory } from '../history';
-import { drawings } from './charts/lazyDrawings';
 import { Swatch } from './charts/Swatch';
+import { SharesDonut } from './SharesDonut';
+import { CHARACTER_WIDTH } from './useStacked';
 import { sharesOf } from './wording';
 
 const TONES: Record<PaymentMethod, Tone> = {
@@ -27,8 +28,9 @@ const TONES: Record<PaymentMethod, Tone> = {
   transfer: 'transfer',
   other: 'otherPayment',
 };
-const DONUT_SIZE = 120;
 const LEGEND_ROOM = 170;
+/** What a row's swatch and share take. */
+const BESIDE_AMOUNT = 75;
 
 interface PaymentSplitProps {
   shown: PeriodReading;
@@ -39,7 +41,6 @@ interface PaymentSplitProps {
 export const PaymentSplit = memo(function PaymentSplit({ shown, notice }: PaymentSplitProps): ReactElement {
   const { money, count, scale } = useFormats();
   const palette = usePalette();
-  const charts = drawings.useExports();
   const textScale = useTextScale();
   const { methods, refunds, voided } = shown.figures;
   const shares = sharesOf(shown, scale);
@@ -50,6 +51,8 @@ export const PaymentSplit = memo(function PaymentSplit({ shown, notice }: Paymen
     value: Number(shares?.[method] ?? methods[method].total),
     color: palette[TONES[method]],
   }));
+  const longest = Math.max(...PAYMENT_METHODS.map((method) => money.amount(methods[method].total).length));
+  const legendRoom = Math.max(LEGEND_ROOM, BESIDE_AMOUNT + longest * CHARACTER_WIDTH);
   const described = drawn.map((method) => `${PAYMENT_METHOD_NAMES[method]} ${shareOf(method)}`).join(', ');
 
   return (
@@ -57,18 +60,9 @@ export const PaymentSplit = memo(function PaymentSplit({ shown, notice }: Paymen
       {notice}
       <View style={styles.split}>
         {drawn.length > 0 ? (
-          <View
-            accessible
-            role="img"
-            aria-label={`Shares of total received: ${described}`}
-            style={styles.donut}
-          >
-            {typeof charts === 'object' ? (
-              <charts.Donut slices={slices} size={DONUT_SIZE} background={palette.card} />
-            ) : null}
-          </View>
+          <SharesDonut slices={slices} description={`Shares of total received: ${described}`} />
         ) : null}
-        <View style={[styles.legend, { flexBasis: LEGEND_ROOM * textScale }]}>
+        <View style={[styles.legend, { flexBasis: legendRoom * textScale }]}>
           {PAYMENT_METHODS.map((method) => (
             <Tappable
               key={method}
@@ -113,7 +107,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE[6],
     rowGap: SPACE[2],
   },
-  donut: { width: DONUT_SIZE, height: DONUT_SIZE },
   legend: { flexGrow: 1, flexShrink: 1 },
   method: { flexDirection: 'row', alignItems: 'center', gap: SPACE[2] },
   amount: { flex: 1 },

@@ -28,8 +28,11 @@ async function read(
 }
 
 /** All five chips at once. The key holds no time: the bounds are kept with the reply. */
-export function useDashboard(): UseQueryResult<DashboardReading> {
-  return useCompanyQuery(['dashboard'], (context) => read(planDashboard, context), { keepOffline: true });
+export function useDashboard(enabled: boolean): UseQueryResult<DashboardReading> {
+  return useCompanyQuery(['dashboard'], (context) => read(planDashboard, context), {
+    keepOffline: true,
+    enabled,
+  });
 }
 
 /** A period that no chip stands for. */

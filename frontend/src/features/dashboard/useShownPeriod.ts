@@ -18,11 +18,12 @@ export interface ShownPeriod {
   dates: string;
 }
 
-export function useShownPeriod(selection: Selection): ShownPeriod {
+/** Until `mayFetch`, it gives what is stored. */
+export function useShownPeriod(selection: Selection, mayFetch: boolean): ShownPeriod {
   const { today } = useDeviceDay();
   const formats = useFormats();
   const wanted = shownBy(selection, today);
-  const dashboard = useDashboard();
+  const dashboard = useDashboard(mayFetch);
   const stepped = useSteppedPeriod(selection, wanted);
 
   const own = typeof selection === 'string' ? dashboard : stepped;

@@ -3,7 +3,7 @@ import { useTextScale } from '@/theme/useTextScale';
 
 const LARGE_TEXT = 1.5;
 /** At the smallest size that a figure should shrink to. */
-const CHARACTER_WIDTH = 7.2;
+export const CHARACTER_WIDTH = 7.2;
 const MARGINS = 65;
 
 /** Whether these figures need a line each, because half the screen's width would make one too small. */
