@@ -33,6 +33,8 @@ export async function buildServer(database: Database, settings: Settings): Promi
   const addHeaders = securityHeaders(settings);
   const app = fastify({
     logger: { level: 'warn' },
+    // A request logs at most one line, so it needs no logger of its own to tie its lines together.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.trustProxy ?? false,
     requestTimeout: ARRIVAL_MS,

@@ -12,13 +12,14 @@ export function sharedReplies<Reply extends object>(): (
   question: object,
   answer: () => Promise<Reply>,
 ) => Promise<Reply> {
-  const replies = new LRUCache<string, Reply, () => Promise<Reply>>({
-    max: 500,
-    ttl: SHARED_MS,
-    // An answer that is pushed out while it is being read still goes to those who wait for it.
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: answer }) => answer(),
-  });
-  return ({ id, version }, question, answer) =>
-    replies.forceFetch(JSON.stringify([id, version, question]), { context: answer });
+  const replies = new LRUCache<string, Promise<Reply>>({ max: 500, ttl: SHARED_MS });
+  return ({ id, version }, question, answer) => {
+    const key = JSON.stringify([id, version, question]);
+    const shared = replies.get(key);
+    if (shared) return shared;
+    const reply = answer();
+    replies.set(key, reply);
+    reply.catch(() => replies.delete(key));
+    return reply;
+  };
 }

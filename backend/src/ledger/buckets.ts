@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@sales-dashboard/contract/calendar';
-import { PAYMENT_METHODS, type PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+import { byPaymentMethod, PAYMENT_METHODS, type PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
 
 export type SaleBucket = PaymentMethod | `${PaymentMethod}_refund` | 'voided';
 
@@ -11,8 +11,10 @@ export function saleBucket(method: PaymentMethod, total: bigint | number, voided
 /** Each record counts in at most one bucket, and every figure is a sum of buckets. */
 export type Bucket = SaleBucket | 'income' | 'expense' | 'invoice';
 
+const REFUND_BUCKETS = byPaymentMethod((method) => `${method}_refund` as const);
+
 export function refundBuckets(methods: readonly PaymentMethod[]): Bucket[] {
-  return methods.map((method) => `${method}_refund` as const);
+  return methods.map((method) => REFUND_BUCKETS[method]);
 }
 
 const SALE_BUCKETS: readonly Bucket[] = [...PAYMENT_METHODS, ...refundBuckets(PAYMENT_METHODS), 'voided'];
@@ -33,8 +35,10 @@ export function emptySums(): Sums {
   return new Array<bigint>(TOTALS_COLUMNS.length).fill(0n);
 }
 
+const COUNT_POSITIONS = new Map(BUCKETS.map((bucket, index) => [bucket, 2 * index]));
+
 export function countPosition(bucket: Bucket): number {
-  return 2 * BUCKETS.indexOf(bucket);
+  return COUNT_POSITIONS.get(bucket) ?? NaN;
 }
 
 export function addToBucket(sums: Sums, bucket: Bucket, count: bigint, total: bigint): void {

@@ -1,4 +1,4 @@
-import { sum, toDecimal } from '@sales-dashboard/contract/money';
+import { toDecimal } from '@sales-dashboard/contract/money';
 import {
   byPaymentMethod,
   PAYMENT_METHODS,
@@ -15,7 +15,9 @@ export interface Measure {
 }
 
 function measured(sums: Sums, { part, buckets }: Measure): bigint {
-  return sum(buckets.map((bucket) => sums[countPosition(bucket) + (part === 'count' ? 0 : 1)] ?? 0n));
+  let value = 0n;
+  for (const bucket of buckets) value += sums[countPosition(bucket) + (part === 'count' ? 0 : 1)] ?? 0n;
+  return value;
 }
 
 export function takingsIn(sums: Sums, ...buckets: Bucket[]): Takings {

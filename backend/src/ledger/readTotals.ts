@@ -51,7 +51,7 @@ const RECEIVED = selectsFor(receivedMeasures());
 
 const [GRAIN, FROM, TO] = [integerAt(0), integerAt(1), integerAt(2)];
 
-/** Each step's sums, in order, separated by "|". A raw step has one list for each table, separated by ";". */
+/** Each step's sums, in order, separated by "|". A raw step has those of each table in turn. */
 function stepSums(
   database: Database,
   companyId: string,
@@ -66,7 +66,7 @@ function stepSums(
       ({ select, at }) =>
         sql`(${select} where company_id = ${companyId} and ${at} >= ${FROM} and ${at} < ${TO})`,
     );
-    sums = sql`case when ${GRAIN} = 0 then concat_ws(';', ${sql.join(tables)}) else ${sums} end`;
+    sums = sql`case when ${GRAIN} = 0 then concat_ws(',', ${sql.join(tables)}) else ${sums} end`;
   }
   const items = steps.map(({ grain, from, to }) => [grain, Math.min(from, to), Math.max(from, to)]);
   return sql`select string_agg(coalesce(${sums}, ''), '|' order by item.key) from ${database.jsonRows(items)} as item`;
@@ -75,10 +75,14 @@ function stepSums(
 function afterStep(start: bigint[], { from, to }: Step, measured = ''): bigint[] {
   if (!measured) return start;
   const sums = [...start];
-  measured.split(/[,;]/).forEach((value, index) => {
+  const values = measured.split(',');
+  for (let index = 0; index < values.length; index++) {
+    const text = values[index] ?? '0';
+    if (text === '0') continue;
     const position = index % sums.length;
-    if (value !== '0') sums[position] = (sums[position] ?? 0n) + (from < to ? BigInt(value) : -BigInt(value));
-  });
+    const before = sums[position] ?? 0n;
+    sums[position] = from < to ? before + BigInt(text) : before - BigInt(text);
+  }
   return sums;
 }
 
