@@ -67,6 +67,8 @@ function alterDate(date: CalendarDate, alter: (day: moment.Moment) => moment.Mom
 
 /** Where the day does not exist in the month reached, gives that month's last day. */
 export function addToDate(date: CalendarDate, amount: number, unit: CalendarUnit): CalendarDate {
+  // Most calls step by days, which are all as long in UTC and need no calendar.
+  if (unit === 'day') return toIso(midnightOf(date) + amount * DAY).slice(0, 10);
   return alterDate(date, (day) => day.add(amount, unit));
 }
 
