@@ -1,5 +1,9 @@
 import { DAY, HOUR, MINUTE } from '@sales-dashboard/contract/calendar';
-import { byPaymentMethod, PAYMENT_METHODS, type PaymentMethod } from '@sales-dashboard/contract/paymentMethods';
+import {
+  byPaymentMethod,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '@sales-dashboard/contract/paymentMethods';
 
 export type SaleBucket = PaymentMethod | `${PaymentMethod}_refund` | 'voided';
 
