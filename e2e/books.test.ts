@@ -228,6 +228,34 @@ test('a list that was scrolled far stays live, with its balance', async ({ page,
   await expectTexts(page, { 'account-balance': '$2,250.00', 'movement-row-m151': /-\$50\.00/ });
 });
 
+test('reaching the end of a list while it refreshes loses neither the next page nor the news', async ({
+  page,
+  shop,
+  setFaults,
+}) => {
+  await send(shop, {
+    accounts: [BANK],
+    movements: Array.from({ length: 50 }, (_, index) => movement(index)),
+  });
+  await signIn(page, shop, '/account/bank');
+  await send(shop, { movements: [movement(50)] });
+  await expectTexts(page, { 'account-balance': '$1,510.00' });
+
+  await setFaults({ route: 'GET /accounts/:id/movements', delayMs: 2000 });
+  const refreshing = page.waitForRequest('**/movements*');
+  await send(shop, { movements: [movement(51)] });
+  await refreshing;
+  // This queues another refresh behind the first.
+  await send(shop, { movements: [movement(52)] });
+  const list = page.getByTestId('movement-list');
+  await expect(async () => {
+    await list.evaluate((view) => (view.scrollTop = view.scrollHeight));
+    await expect(page.getByTestId('movement-row-m0')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50], timeout: 20_000 });
+  await list.evaluate((view) => (view.scrollTop = 0));
+  await expectTexts(page, { 'account-balance': '$1,530.00' });
+});
+
 test("offline, yesterday's receivables show with their date, and nothing can be changed", async ({
   page,
   shop,

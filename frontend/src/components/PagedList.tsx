@@ -19,7 +19,6 @@ interface PagedListProps<Item> {
 
 /** Each new page renders every mounted row again, and the default keeps 21 screens of them. */
 const SCREENS_MOUNTED = 5;
-const KEEP_RUNNING = { cancelRefetch: false };
 
 function PlainRow<Item>({ item, render }: { item: Item; render(item: Item): ReactElement }): ReactElement {
   return render(item);
@@ -45,9 +44,9 @@ export function PagedList<Item extends { id: string }>({
   );
   function loadMore(): void {
     if (!hasNextPage || pages.isFetchingNextPage) return;
-    // A refetch under way is awaited: cancelling it would leave the earlier pages out of date.
-    const refetched = pages.isRefetching ? pages.refetch(KEEP_RUNNING) : Promise.resolve();
-    void refetched.then(() => fetchNextPage(KEEP_RUNNING));
+    // This cancels a refetch under way, which is then made again so that the earlier pages are not left old.
+    const interrupts = pages.isRefetching;
+    void fetchNextPage().then(() => interrupts && pages.refetch({ cancelRefetch: false }));
   }
 
   return (
