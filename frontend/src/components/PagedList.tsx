@@ -46,7 +46,9 @@ export function PagedList<Item extends { id: string }>({
     if (!hasNextPage || pages.isFetchingNextPage) return;
     // This cancels a refetch under way, which is then made again so that the earlier pages are not left old.
     const interrupts = pages.isRefetching;
-    void fetchNextPage().then(() => interrupts && pages.refetch({ cancelRefetch: false }));
+    void fetchNextPage().then(() => {
+      if (interrupts) void pages.refetch({ cancelRefetch: false });
+    });
   }
 
   return (
