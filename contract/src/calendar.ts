@@ -48,8 +48,12 @@ export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+function dateOf(wallClock: number): CalendarDate {
+  return toIso(wallClock).slice(0, 10);
+}
+
 export function dateAt(instant: Instant, zone: Zone): CalendarDate {
-  return toIso(wallClockAt(instant, zone)).slice(0, 10);
+  return dateOf(wallClockAt(instant, zone));
 }
 
 /** The wall-clock reading of a date's midnight. */
@@ -62,13 +66,13 @@ export function startOfDay(date: CalendarDate, zone: Zone): Instant {
 }
 
 function alterDate(date: CalendarDate, alter: (day: moment.Moment) => moment.Moment): CalendarDate {
-  return toIso(alter(moment.utc(midnightOf(date))).valueOf()).slice(0, 10);
+  return dateOf(alter(moment.utc(midnightOf(date))).valueOf());
 }
 
 /** Where the day does not exist in the month reached, gives that month's last day. */
 export function addToDate(date: CalendarDate, amount: number, unit: CalendarUnit): CalendarDate {
   // Most calls step by days, which are all as long in UTC and need no calendar.
-  if (unit === 'day') return toIso(midnightOf(date) + amount * DAY).slice(0, 10);
+  if (unit === 'day') return dateOf(midnightOf(date) + amount * DAY);
   return alterDate(date, (day) => day.add(amount, unit));
 }
 

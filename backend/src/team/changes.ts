@@ -1,5 +1,5 @@
 import type { CheckedInput } from '@sales-dashboard/contract/routes/index';
-import { lockAccount, namedAs, NO_INVITATION } from '../auth';
+import { isActive, lockAccount, namedAs, NO_INVITATION } from '../auth';
 import type { CompanyWrite } from '../ledger/companyWrite';
 import { conflict, invalid } from '../refusal';
 import { findMember } from './members';
@@ -50,8 +50,7 @@ export async function changeMember(
     .select('user_id')
     .where('company_id', '=', company.id)
     .where('role', '=', 'admin')
-    .where('active', '=', 1)
-    .where('confirmed', '=', 1)
+    .where(isActive)
     .limit(1)
     .executeTakeFirstOrThrow(() =>
       conflict('This is the last administrator who can sign in. Add another one first.'),
